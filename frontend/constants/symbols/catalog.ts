@@ -1,0 +1,38 @@
+import {BATHROOM} from '@/constants/symbols/bathroom';
+import {DRESSING} from '@/constants/symbols/dressing';
+import {FOOD} from '@/constants/symbols/food';
+import {HEALTH} from '@/constants/symbols/health';
+import {HOME} from '@/constants/symbols/home';
+import {OUTINGS} from '@/constants/symbols/outings';
+import {PLAY} from '@/constants/symbols/play';
+import {SCHOOL} from '@/constants/symbols/school';
+import {SIGNALS} from '@/constants/symbols/signals';
+import type {
+  OwningCategory,
+  PictureSymbol,
+  SymbolEntries,
+} from '@/types/symbol';
+
+function toSymbols(
+  category: OwningCategory,
+  entries: SymbolEntries,
+): PictureSymbol[] {
+  return Object.entries(entries).map(([id, {en, es, also}]) => ({
+    id,
+    category,
+    label: {en, es},
+    keywords: also,
+  }));
+}
+
+export const SYMBOLS: PictureSymbol[] = [
+  ...toSymbols('bathroom', BATHROOM),
+  ...toSymbols('food', FOOD),
+  ...toSymbols('school', SCHOOL),
+  ...toSymbols('dressing', DRESSING),
+  ...toSymbols('home', HOME),
+  ...toSymbols('play', PLAY),
+  ...toSymbols('outings', OUTINGS),
+  ...toSymbols('health', HEALTH),
+  ...toSymbols('signals', SIGNALS),
+];
