@@ -6,7 +6,7 @@ import {searchPixabay} from '../services/pixabay';
 import {cacheSearches} from '../services/searchCache';
 
 export function createSearchHandler(pixabay: PixabayConfig): RequestHandler {
-  // The reply is cached as bytes: encoding it is most of a cache hit's cost.
+  // The reply is cached as bytes, so that a cache hit has nothing to encode.
   const answer = cacheSearches(async search => {
     const results = await searchPixabay(pixabay, search);
     return Buffer.from(JSON.stringify({results}));
