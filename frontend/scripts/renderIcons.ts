@@ -2,67 +2,45 @@ import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
 
 const ASSETS = path.join(__dirname, '../assets');
-const TINT = '#E4EFEF';
+const ICON_PX = 1024;
+const NOTIFICATION_PX = 96;
+const ON_TINT = {background: '#E4EFEF'};
 
-type Icon = {
-  name: string;
-  drawing: string;
-  sizePx: number;
-  /** The share of the icon's width that the drawing takes. */
-  scale: number;
-  ground?: 'square' | 'disc';
-};
-
-// Android may mask all but a circle of 66/108 of an adaptive icon's width.
-const ADAPTIVE_SCALE = 0.54;
-
-const ICONS: Icon[] = [
-  {name: 'icon', drawing: 'mark', sizePx: 1024, scale: 0.88, ground: 'square'},
-  {name: 'adaptive-icon', drawing: 'mark', sizePx: 1024, scale: ADAPTIVE_SCALE},
-  {
-    name: 'monochrome-icon',
-    drawing: 'silhouette',
-    sizePx: 1024,
-    scale: ADAPTIVE_SCALE,
-  },
-  // The disc keeps the ink outlines visible on the dark splash screen.
-  {
-    name: 'splash-icon',
-    drawing: 'mark',
-    sizePx: 1024,
-    scale: 0.76,
-    ground: 'disc',
-  },
-  {name: 'notification-icon', drawing: 'silhouette', sizePx: 96, scale: 1},
-];
-
-function draw(drawing: string, sizePx: number): Sharp {
-  return sharp(path.join(ASSETS, 'drawings/icon', `${drawing}.svg`)).resize(
-    sizePx,
-  );
+function draw(name: string, sizePx: number): Sharp {
+  const source = path.join(ASSETS, 'drawings/icon', `${name}.svg`);
+  return sharp(source).resize(sizePx);
 }
 
-async function compose({drawing, sizePx, scale, ground}: Icon): Promise<Sharp> {
-  const margin = Math.round((sizePx * (1 - scale)) / 2);
-  const mark = await draw(drawing, sizePx - 2 * margin)
-    .extend({
-      top: margin,
-      right: margin,
-      bottom: margin,
-      left: margin,
-      background: 'transparent',
-    })
-    .toBuffer();
+// The drawings are adaptive icons, of which only the middle two thirds show.
+function drawWithoutBleed(name: string, sizePx: number): Sharp {
+  const bleed = sizePx / 4;
+  return draw(name, sizePx + 2 * bleed).extract({
+    left: bleed,
+    top: bleed,
+    width: sizePx,
+    height: sizePx,
+  });
+}
 
-  if (ground === 'square') return sharp(mark).flatten({background: TINT});
-  if (ground === 'disc') return draw('disc', sizePx).composite([{input: mark}]);
-  return sharp(mark);
+// On its own disc, one picture suits the light and the dark splash screen.
+async function drawSplash(): Promise<Sharp> {
+  const scene = await drawWithoutBleed('scene', ICON_PX)
+    .flatten(ON_TINT)
+    .toBuffer();
+  return draw('disc', ICON_PX).composite([{input: scene, blend: 'in'}]);
 }
 
 async function main(): Promise<void> {
-  for (const icon of ICONS) {
-    const image = await compose(icon);
-    await image.toFile(path.join(ASSETS, 'images', `${icon.name}.png`));
+  const icons = {
+    icon: drawWithoutBleed('scene', ICON_PX).flatten(ON_TINT),
+    'adaptive-icon': draw('scene', ICON_PX),
+    'monochrome-icon': draw('silhouette', ICON_PX),
+    'splash-icon': await drawSplash(),
+    'notification-icon': drawWithoutBleed('silhouette', NOTIFICATION_PX),
+  };
+
+  for (const [name, image] of Object.entries(icons)) {
+    await image.toFile(path.join(ASSETS, 'images', `${name}.png`));
   }
 }
 
