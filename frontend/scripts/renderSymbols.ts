@@ -8,6 +8,7 @@ import {SYMBOLS} from '@/constants/symbols/catalog';
 import openmojiHexcodes from '@/scripts/openmojiHexcodes.json';
 
 const SIZE_PX = 1024;
+const MARGIN_PX = 80;
 // Flat colours need a short palette; the spare entries smooth the edges.
 const PALETTE_COLOURS = 16;
 
@@ -26,10 +27,25 @@ function sourceOf(id: string): string {
   );
 }
 
+// Sources differ in their padding, so each is trimmed and given the same margin.
 async function renderPicture(id: string): Promise<void> {
-  await sharp(sourceOf(id))
-    .resize(SIZE_PX, SIZE_PX)
-    .flatten({background: 'white'})
+  const background = 'white';
+  const oversized = await sharp(sourceOf(id))
+    .resize(SIZE_PX * 2)
+    .flatten({background})
+    .toBuffer();
+  const inner = SIZE_PX - 2 * MARGIN_PX;
+
+  await sharp(oversized)
+    .trim({background})
+    .resize(inner, inner, {fit: 'contain', kernel: 'linear', background})
+    .extend({
+      top: MARGIN_PX,
+      right: MARGIN_PX,
+      bottom: MARGIN_PX,
+      left: MARGIN_PX,
+      background,
+    })
     .png({colours: PALETTE_COLOURS, dither: 0, compressionLevel: 9})
     .toFile(path.join(FRONTEND, 'assets/symbols', `${id}.png`));
 }

@@ -1,12 +1,17 @@
 import {BATHROOM} from '@/constants/symbols/bathroom';
+import {CHORES} from '@/constants/symbols/chores';
 import {DRESSING} from '@/constants/symbols/dressing';
+import {FEELINGS} from '@/constants/symbols/feelings';
 import {FOOD} from '@/constants/symbols/food';
 import {HEALTH} from '@/constants/symbols/health';
 import {HOME} from '@/constants/symbols/home';
+import {MOVEMENT} from '@/constants/symbols/movement';
 import {OUTINGS} from '@/constants/symbols/outings';
+import {PEOPLE} from '@/constants/symbols/people';
 import {PLAY} from '@/constants/symbols/play';
 import {SCHOOL} from '@/constants/symbols/school';
 import {SIGNALS} from '@/constants/symbols/signals';
+import {THERAPY} from '@/constants/symbols/therapy';
 import type {
   OwningCategory,
   PictureSymbol,
@@ -32,7 +37,12 @@ export const SYMBOLS: PictureSymbol[] = [
   ...toSymbols('dressing', DRESSING),
   ...toSymbols('home', HOME),
   ...toSymbols('play', PLAY),
+  ...toSymbols('movement', MOVEMENT),
+  ...toSymbols('therapy', THERAPY),
+  ...toSymbols('chores', CHORES),
   ...toSymbols('outings', OUTINGS),
   ...toSymbols('health', HEALTH),
+  ...toSymbols('people', PEOPLE),
+  ...toSymbols('feelings', FEELINGS),
   ...toSymbols('signals', SIGNALS),
 ];
