@@ -1,0 +1,101 @@
+const en = {
+  common: {
+    ok: 'OK',
+    cancel: 'Cancel',
+    save: 'Save',
+    done: 'Done',
+    continue: 'Continue',
+    back: 'Back',
+    close: 'Close',
+    delete: 'Delete',
+    rename: 'Rename',
+    replace: 'Replace',
+    undo: 'Undo',
+    retry: 'Retry',
+    loading: 'Loading',
+    openSettings: 'Open settings',
+    countOf: '{{done}} of {{total}}',
+    name: 'Name',
+    nameRequired: 'Type a name first.',
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+    discard: 'Discard',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'They have not been saved.',
+    failedTitle: 'That didn’t work',
+    failedMessage:
+      'Pasito couldn’t finish. Your phone may be out of space. Free some and try again.',
+    unsaved:
+      'Your last change isn’t saved yet. Your phone may be out of space.',
+    damageTitle: 'Some data couldn’t be read',
+    damageMessage:
+      'The damaged part was set aside, and everything else is here. If something is missing, you can restore a backup from Settings.',
+    launchFailedTitle: 'Pasito couldn’t open',
+    crashFailedTitle: 'Something went wrong',
+    dataIsSafe:
+      'Nothing was erased. Check that your phone has free space, and try again.',
+    notificationChannel: 'Routines and timers',
+  },
+  menu: {
+    title: 'Menu',
+    quickBoards: 'Quick Boards',
+    schedules: 'Schedules',
+    history: 'History',
+    report: 'Progress report',
+    print: 'Print this board',
+    savedPhotos: 'Saved Photos',
+    profiles: 'Profiles',
+    settings: 'Settings',
+  },
+};
+
+const es: typeof en = {
+  common: {
+    ok: 'Aceptar',
+    cancel: 'Cancelar',
+    save: 'Guardar',
+    done: 'Listo',
+    continue: 'Continuar',
+    back: 'Atrás',
+    close: 'Cerrar',
+    delete: 'Eliminar',
+    rename: 'Cambiar nombre',
+    replace: 'Reemplazar',
+    undo: 'Deshacer',
+    retry: 'Reintentar',
+    loading: 'Cargando',
+    openSettings: 'Abrir ajustes',
+    countOf: '{{done}} de {{total}}',
+    name: 'Nombre',
+    nameRequired: 'Primero escribe un nombre.',
+    tooLong: 'Usa {{maxLength}} caracteres o menos.',
+    discard: 'Descartar',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Todavía no se han guardado.',
+    failedTitle: 'No se pudo completar',
+    failedMessage:
+      'Puede que el teléfono no tenga espacio. Libera un poco y vuelve a intentarlo.',
+    unsaved:
+      'Tu último cambio aún no se guarda. Puede que el teléfono no tenga espacio.',
+    damageTitle: 'No se pudieron leer algunos datos',
+    damageMessage:
+      'Apartamos la parte dañada y todo lo demás sigue aquí. Si falta algo, puedes restaurar una copia desde Ajustes.',
+    launchFailedTitle: 'No se pudo abrir Pasito',
+    crashFailedTitle: 'Algo salió mal',
+    dataIsSafe:
+      'No se borró nada. Revisa que el teléfono tenga espacio libre y vuelve a intentarlo.',
+    notificationChannel: 'Rutinas y temporizadores',
+  },
+  menu: {
+    title: 'Menú',
+    quickBoards: 'Tableros rápidos',
+    schedules: 'Horarios',
+    history: 'Historial',
+    report: 'Informe de progreso',
+    print: 'Imprimir este tablero',
+    savedPhotos: 'Fotos guardadas',
+    profiles: 'Perfiles',
+    settings: 'Ajustes',
+  },
+};
+
+export const commonStrings = {en, es};
