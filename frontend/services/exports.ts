@@ -1,0 +1,58 @@
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+
+export type Append = (bytes: Uint8Array<ArrayBuffer>) => void;
+
+export type Exports = {
+  /** `fill` writes the content piece by piece, so none of it need be held. */
+  shareFile: (
+    fileName: string,
+    mimeType: string,
+    fill: (append: Append) => Promise<void>,
+  ) => Promise<void>;
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+};
+
+const PAGE_MARGIN_PT = 36;
+
+/** Each export replaces the last, which another app may read until then. */
+function freshExportFile(fileName: string): File {
+  const folder = new Directory(Paths.cache, 'exports');
+  if (folder.exists) folder.delete();
+  folder.create();
+  return new File(folder, fileName);
+}
+
+export const phoneExports: Exports = {
+  async shareFile(fileName, mimeType, fill) {
+    const file = freshExportFile(fileName);
+    file.create();
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      await fill(bytes => handle.writeBytes(bytes)).finally(() =>
+        handle.close(),
+      );
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
+    await Sharing.shareAsync(file.uri, {mimeType});
+  },
+
+  async sharePdf(fileName, html) {
+    const file = freshExportFile(fileName);
+    // iOS takes its margins from here, and Android from the page's CSS.
+    const {uri} = await Print.printToFileAsync({
+      html,
+      margins: {
+        top: PAGE_MARGIN_PT,
+        right: PAGE_MARGIN_PT,
+        bottom: PAGE_MARGIN_PT,
+        left: PAGE_MARGIN_PT,
+      },
+    });
+    await new File(uri).move(file);
+    await Sharing.shareAsync(file.uri, {mimeType: 'application/pdf'});
+  },
+};

@@ -1,0 +1,68 @@
+import {HISTORY_DAYS, MAX_LOGS_PER_DAY} from '@/constants/limits';
+import {dayOfLogKey, ownerOfKey, slots} from '@/services/storage/slots';
+import {
+  listKeys,
+  readValue,
+  removeKeys,
+  writeValue,
+} from '@/services/storage/values';
+import type {LogEntry} from '@/types/history';
+import {firstDayOfWindow} from '@/utils/days';
+import {createQueue} from '@/utils/queue';
+import {Refusal} from '@/utils/refusal';
+
+const inTurn = createQueue();
+
+async function readDay(profileId: string, day: string): Promise<LogEntry[]> {
+  return (await readValue(slots.logDay(profileId, day))) ?? [];
+}
+
+function changeDayOf(
+  {profileId, filedOn}: LogEntry,
+  change: (entries: LogEntry[]) => LogEntry[],
+): Promise<void> {
+  return inTurn(async () => {
+    const entries = change(await readDay(profileId, filedOn));
+    await writeValue(slots.logDay(profileId, filedOn), entries);
+  });
+}
+
+export function addLogEntry(entry: LogEntry): Promise<void> {
+  return changeDayOf(entry, entries => {
+    if (entries.length >= MAX_LOGS_PER_DAY) throw new Refusal('tooManyLogs');
+    return [...entries, entry];
+  });
+}
+
+export function removeLogEntry(entry: LogEntry): Promise<void> {
+  return changeDayOf(entry, entries =>
+    entries.filter(({id}) => id !== entry.id),
+  );
+}
+
+/** One child's entries of the last `days` days, oldest first. */
+export async function readHistory(
+  profileId: string,
+  now: Date,
+  days = HISTORY_DAYS,
+): Promise<LogEntry[]> {
+  const firstDay = firstDayOfWindow(now, days);
+  const storedDays = (await listKeys())
+    .filter(key => ownerOfKey(key) === profileId)
+    .flatMap(key => dayOfLogKey(key) ?? [])
+    .filter(day => day >= firstDay)
+    .sort();
+  const entries = await Promise.all(
+    storedDays.map(day => readDay(profileId, day)),
+  );
+  return entries.flat();
+}
+
+export async function purgeOldHistory(now: Date): Promise<void> {
+  const firstDay = firstDayOfWindow(now, HISTORY_DAYS);
+  const oldKeys = (await listKeys()).filter(key => {
+    const day = dayOfLogKey(key);
+    return day !== null && day < firstDay;
+  });
+  await removeKeys(oldKeys);
+}
