@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '@/hooks/useServices';
+
+/** Asks before typed text is thrown away. True if the adult agrees. */
+export function useDiscardQuestion(): () => Promise<boolean> {
+  const {t} = useTranslation();
+  const {dialogs} = useServices();
+
+  return () =>
+    dialogs.confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+}
