@@ -1,9 +1,9 @@
 import js from '@eslint/js';
+import {defineConfig, globalIgnores} from 'eslint/config';
 import prettier from 'eslint-config-prettier';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import hooks from 'eslint-plugin-react-hooks';
-import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -128,7 +128,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.js', 'frontend/test/**'],
+    files: ['**/*.js', '**/*.config.ts', 'frontend/test/**'],
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },

@@ -1,0 +1,14 @@
+import {useEntitlementWatch} from '@/hooks/useEntitlementWatch';
+import {usePickRecovery} from '@/hooks/usePhotoPick';
+import {useStorageUpkeep} from '@/hooks/useStorageUpkeep';
+import {useTimerEnd} from '@/hooks/useTimerEnd';
+
+/** What runs on every screen. It draws nothing, so its updates cost nothing. */
+export default function Lifecycle() {
+  usePickRecovery();
+  useStorageUpkeep();
+  useEntitlementWatch();
+  useTimerEnd();
+
+  return null;
+}

@@ -1,0 +1,77 @@
+import {useFocusEffect} from 'expo-router';
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import AdBanner from '@/components/board/AdBanner';
+import BoardOverlay from '@/components/board/BoardOverlay';
+import BottomToolbar from '@/components/board/BottomToolbar';
+import PanelArea from '@/components/board/PanelArea';
+import TopToolbar from '@/components/board/TopToolbar';
+import Covered from '@/components/common/Covered';
+import Toast from '@/components/common/Toast';
+import UnsavedNotice from '@/components/common/UnsavedNotice';
+import KeepAwake from '@/components/lock/KeepAwake';
+import LockBar from '@/components/lock/LockBar';
+import Celebration from '@/components/timer/Celebration';
+import Tutorial from '@/components/tutorial/Tutorial';
+import {useSpokenTurns, useTimersInTurn} from '@/hooks/useTurnCues';
+import {useAppSettingsStore} from '@/store/appSettingsStore';
+import {useBoardOverlayStore} from '@/store/boardOverlayStore';
+import {useTimerStore} from '@/store/timerStore';
+import {useToastStore} from '@/store/toastStore';
+
+export default function BoardScreen() {
+  const insets = useSafeAreaInsets();
+  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const tutorialDone = useAppSettingsStore(
+    state => state.settings.tutorialDone,
+  );
+  const overlay = useBoardOverlayStore(state => state.overlay);
+  const isTiming = useTimerStore(state => state.timer?.pausedAt === null);
+  const isCelebrating = useTimerStore(
+    state => state.celebratedPanelId !== null,
+  );
+  const dismissToast = useToastStore(state => state.dismiss);
+  // An Undo makes sense only in sight of the board that it would change.
+  useFocusEffect(useCallback(() => dismissToast, [dismissToast]));
+  useSpokenTurns();
+  useTimersInTurn();
+
+  return (
+    <Covered
+      by={
+        tutorialDone ? (
+          overlay && <BoardOverlay overlay={overlay} />
+        ) : (
+          <Tutorial />
+        )
+      }
+    >
+      <View
+        className="flex-1"
+        style={{
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
+        {isLocked ? <LockBar /> : <TopToolbar />}
+        {!isLocked && <UnsavedNotice />}
+        <View className="flex-1 overflow-hidden rounded-t-sheet bg-tint">
+          <PanelArea />
+          {!isLocked && <Toast />}
+        </View>
+        <View
+          className={isLocked ? 'bg-tint' : 'bg-page'}
+          style={{paddingBottom: insets.bottom}}
+        >
+          {!isLocked && <BottomToolbar />}
+          {!isLocked && <AdBanner />}
+        </View>
+      </View>
+      {isCelebrating && <Celebration />}
+      {(isLocked || isTiming || isCelebrating) && <KeepAwake />}
+    </Covered>
+  );
+}

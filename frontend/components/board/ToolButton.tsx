@@ -1,0 +1,44 @@
+import type {Ref} from 'react';
+import {Pressable, Text, View} from 'react-native';
+
+import Icon, {type IconName} from '@/components/common/Icon';
+import PremiumMark from '@/components/common/PremiumMark';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  needsPremium?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+  ref?: Ref<View>;
+};
+
+export default function ToolButton({
+  icon,
+  label,
+  needsPremium,
+  disabled,
+  onPress,
+  ref,
+}: Props) {
+  return (
+    <Pressable
+      ref={ref}
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-[52px] min-w-16 shrink items-center justify-center gap-0.5 px-1 active:opacity-50 ${disabled ? 'opacity-30' : ''}`}
+    >
+      <View>
+        <Icon name={icon} size={24} />
+        {needsPremium && <PremiumMark />}
+      </View>
+      <Text
+        maxFontSizeMultiplier={1.2}
+        className="text-center text-caption text-ink"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

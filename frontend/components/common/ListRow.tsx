@@ -1,0 +1,48 @@
+import {Pressable, Text, View} from 'react-native';
+
+import Icon, {type IconName} from '@/components/common/Icon';
+import PremiumMark from '@/components/common/PremiumMark';
+import RowText from '@/components/common/RowText';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  value?: string;
+  /** A link leads on and has a chevron. The others act at once. */
+  kind?: 'link' | 'action' | 'destructive';
+  needsPremium?: boolean;
+  onPress: () => void;
+};
+
+export default function ListRow({
+  icon,
+  label,
+  hint,
+  value,
+  kind = 'link',
+  needsPremium,
+  onPress,
+}: Props) {
+  const isDestructive = kind === 'destructive';
+
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3.5 border-b border-hairline py-2.5 active:opacity-60"
+    >
+      <View>
+        <Icon name={icon} color={isDestructive ? 'danger' : 'ink'} />
+        {needsPremium && <PremiumMark />}
+      </View>
+      <RowText label={label} hint={hint} isDestructive={isDestructive} />
+      {value !== undefined && (
+        <Text className="max-w-[40%] text-right text-body text-soft">
+          {value}
+        </Text>
+      )}
+      {kind === 'link' && <Icon name="chevron-forward" size={18} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+
+import Icon, {type IconName} from '@/components/common/Icon';
+import OnOffSwitch from '@/components/common/OnOffSwitch';
+import PremiumMark from '@/components/common/PremiumMark';
+import RowText from '@/components/common/RowText';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  /** What the switch does in its present position. */
+  hint: string;
+  isOn: boolean;
+  needsPremium?: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+export default function SwitchRow({
+  icon,
+  label,
+  hint,
+  isOn,
+  needsPremium,
+  onChange,
+}: Props) {
+  return (
+    <View className="min-h-14 flex-row items-center gap-3.5 border-b border-hairline py-2.5">
+      <View>
+        <Icon name={icon} />
+        {needsPremium && <PremiumMark />}
+      </View>
+      <RowText label={label} hint={hint} />
+      <OnOffSwitch label={label} isOn={isOn} onChange={onChange} />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import {Pressable, Text, View} from 'react-native';
+
+import Icon, {type IconName} from '@/components/common/Icon';
+import PremiumMark from '@/components/common/PremiumMark';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  needsPremium?: boolean;
+  onPress: () => void;
+};
+
+/** One of a row of equal tinted buttons. */
+export default function TileButton({
+  icon,
+  label,
+  needsPremium,
+  onPress,
+}: Props) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-card border border-hairline bg-tint py-2 active:opacity-60"
+    >
+      <View>
+        <Icon name={icon} size={24} />
+        {needsPremium && <PremiumMark />}
+      </View>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        className="max-w-full text-center text-caption font-semibold text-ink"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
