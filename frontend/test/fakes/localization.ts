@@ -1,0 +1,14 @@
+import {phone} from '@/test/fakes/phone';
+
+export function getLocales() {
+  return phone.languageCodes.map(languageCode => ({languageCode}));
+}
+
+export function useLocales() {
+  return getLocales();
+}
+
+export function useCalendars() {
+  const {uses24hourClock, timeZone, firstWeekday} = phone;
+  return [{uses24hourClock, timeZone, firstWeekday}];
+}

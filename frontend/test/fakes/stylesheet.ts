@@ -1,0 +1,2 @@
+// Metro compiles the style sheet, so class names have no effect under Jest.
+export {};
