@@ -12,6 +12,9 @@ jest.dontMock('react-native-reanimated');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@/test/fakes/asyncStorage'),
 );
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('@/test/fakes/dateTimePicker'),
+);
 jest.mock('expo-audio', () => require('@/test/fakes/audio'));
 jest.mock('expo-crypto', () => require('@/test/fakes/crypto'));
 jest.mock('expo-file-system', () => require('@/test/fakes/fileSystem'));
