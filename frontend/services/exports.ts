@@ -2,6 +2,8 @@ import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
+import {PAGE_MARGIN_PT} from '@/utils/documents/html';
+
 export type Append = (bytes: Uint8Array<ArrayBuffer>) => void;
 
 export type Exports = {
@@ -13,8 +15,6 @@ export type Exports = {
   ) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
 };
-
-const PAGE_MARGIN_PT = 36;
 
 /** Each export replaces the last, which another app may read until then. */
 function freshExportFile(fileName: string): File {

@@ -1,5 +1,71 @@
-const en = {};
+const en = {
+  documents: {preparing: 'Preparing the file'},
+  report: {
+    fileName: 'progress-report',
+    period: 'Period',
+    days: '{{days}} days',
+    language: 'Report language',
+    preview: 'In this report',
+    share: 'Share PDF',
+    empty: 'No routines were logged on these dates.',
+    daysLogged: 'Days with entries',
+    daysLoggedDetail: '{{percent}} of the period',
+    completed: 'Completed',
+    completedDetail: '{{percent}} of routines logged',
+    independent: 'Independent',
+    independentDetail: '{{percent}} where help was recorded',
+    overTime: 'Routines over time',
+    byRoutine: 'By routine',
+    completedByRoutine: 'Completed, by routine',
+    routine: 'Routine',
+    moreRoutines_one: 'And 1 more routine',
+    moreRoutines_other: 'And {{count}} more routines',
+    notes: 'Notes',
+    noteCount_one: 'Includes 1 note.',
+    noteCount_other: 'Includes {{count}} notes.',
+    method:
+      'An adult logged each routine in Pasito as completed or as needing more time. “Independent” counts only the entries where the help given was recorded. A dash means that nothing was recorded.',
+  },
+  printout: {
+    fileName: 'board',
+    title: 'First → Then board',
+    cutOut: 'Cut along the dashed lines.',
+  },
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  documents: {preparing: 'Preparando el archivo'},
+  report: {
+    fileName: 'informe-de-progreso',
+    period: 'Periodo',
+    days: '{{days}} días',
+    language: 'Idioma del informe',
+    preview: 'En este informe',
+    share: 'Compartir PDF',
+    empty: 'No se registraron rutinas en estas fechas.',
+    daysLogged: 'Días con registros',
+    daysLoggedDetail: '{{percent}} del periodo',
+    completed: 'Completadas',
+    completedDetail: '{{percent}} de las rutinas registradas',
+    independent: 'Independiente',
+    independentDetail: '{{percent}} cuando se anotó el apoyo',
+    overTime: 'Rutinas por fecha',
+    byRoutine: 'Por rutina',
+    completedByRoutine: 'Completadas, por rutina',
+    routine: 'Rutina',
+    moreRoutines_one: 'Y 1 rutina más',
+    moreRoutines_other: 'Y {{count}} rutinas más',
+    notes: 'Notas',
+    noteCount_one: 'Incluye 1 nota.',
+    noteCount_other: 'Incluye {{count}} notas.',
+    method:
+      'Una persona adulta registró en Pasito si cada rutina se completó o necesitó más tiempo. “Independiente” solo cuenta los registros en los que se anotó el apoyo. Un guion indica que no hay datos.',
+  },
+  printout: {
+    fileName: 'tablero',
+    title: 'Tablero Primero → Después',
+    cutOut: 'Recorta por las líneas punteadas.',
+  },
+};
 
 export const documentStrings = {en, es};

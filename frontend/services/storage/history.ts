@@ -1,3 +1,5 @@
+import {create} from 'zustand';
+
 import {HISTORY_DAYS, MAX_LOGS_PER_DAY} from '@/constants/limits';
 import {dayOfLogKey, ownerOfKey, slots} from '@/services/storage/slots';
 import {
@@ -11,9 +13,27 @@ import {firstDayOfWindow} from '@/utils/days';
 import {createQueue} from '@/utils/queue';
 import {Refusal} from '@/utils/refusal';
 
+type ChangedDay = {profileId: string; day: string; entries: LogEntry[]};
+
 const inTurn = createQueue();
 
-async function readDay(profileId: string, day: string): Promise<LogEntry[]> {
+const lastChange = create<ChangedDay>(() => ({
+  profileId: '',
+  day: '',
+  entries: [],
+}));
+
+/** Tells of each change once it is stored. Returns the function that stops it. */
+export function watchHistory(
+  onChange: (changed: ChangedDay) => void,
+): () => void {
+  return lastChange.subscribe(onChange);
+}
+
+export async function readDay(
+  profileId: string,
+  day: string,
+): Promise<LogEntry[]> {
   return (await readValue(slots.logDay(profileId, day))) ?? [];
 }
 
@@ -24,6 +44,7 @@ function changeDayOf(
   return inTurn(async () => {
     const entries = change(await readDay(profileId, filedOn));
     await writeValue(slots.logDay(profileId, filedOn), entries);
+    lastChange.setState({profileId, day: filedOn, entries});
   });
 }
 
@@ -32,6 +53,12 @@ export function addLogEntry(entry: LogEntry): Promise<void> {
     if (entries.length >= MAX_LOGS_PER_DAY) throw new Refusal('tooManyLogs');
     return [...entries, entry];
   });
+}
+
+export function replaceLogEntry(entry: LogEntry): Promise<void> {
+  return changeDayOf(entry, entries =>
+    entries.map(other => (other.id === entry.id ? entry : other)),
+  );
 }
 
 export function removeLogEntry(entry: LogEntry): Promise<void> {
@@ -52,8 +79,8 @@ export async function readHistory(
     .flatMap(key => dayOfLogKey(key) ?? [])
     .filter(day => day >= firstDay)
     .sort();
-  const entries = await Promise.all(
-    storedDays.map(day => readDay(profileId, day)),
+  const entries = await inTurn(() =>
+    Promise.all(storedDays.map(day => readDay(profileId, day))),
   );
   return entries.flat();
 }

@@ -1,0 +1,70 @@
+import {router, useNavigation} from 'expo-router';
+import {usePreventRemove} from 'expo-router/react-navigation';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAttempt} from '@/hooks/useAttempt';
+import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
+import {useDiscardQuestion} from '@/hooks/useDiscardQuestion';
+import {useServices} from '@/hooks/useServices';
+import {removeLogEntry, replaceLogEntry} from '@/services/storage/history';
+import {useToastStore} from '@/store/toastStore';
+import {MAX_NOTE_LENGTH} from '@/types/bounds';
+import {type LogEntry, logEntrySchema} from '@/types/history';
+
+type Details = Pick<LogEntry, 'outcome' | 'help' | 'note'>;
+
+/** An entry being corrected. Leaving with unsaved changes asks first. */
+export function useEntryDraft(entry: LogEntry) {
+  const {t} = useTranslation();
+  const {dialogs} = useServices();
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const mayDiscard = useDiscardQuestion();
+  const showToast = useToastStore(state => state.show);
+  const [draft, setDraft] = useState(entry);
+  const [isSaved, setIsSaved] = useState(false);
+  useBusyWhileOpen();
+
+  const note = draft.note.trim();
+  const noteError = logEntrySchema.shape.note.safeParse(note).success
+    ? undefined
+    : t('common.tooLong', {maxLength: MAX_NOTE_LENGTH});
+  const isChanged =
+    draft.outcome !== entry.outcome ||
+    draft.help !== entry.help ||
+    draft.note !== entry.note;
+
+  usePreventRemove(isChanged && !isSaved, async ({data}) => {
+    if (await mayDiscard()) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isSaved) router.back();
+  }, [isSaved]);
+
+  function change(details: Partial<Details>) {
+    setDraft(current => ({...current, ...details}));
+  }
+
+  async function save() {
+    if (noteError) return;
+    if (!(await attempt(() => replaceLogEntry({...draft, note})))) return;
+    showToast(t('entry.saved'));
+    setIsSaved(true);
+  }
+
+  async function remove() {
+    const isSure = await dialogs.confirm({
+      title: t('entry.deleteTitle'),
+      message: t('entry.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isSure && (await attempt(() => removeLogEntry(entry)))) {
+      showToast(t('entry.deleted'));
+    }
+  }
+
+  return {draft, noteError, change, save, remove};
+}
