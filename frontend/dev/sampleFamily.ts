@@ -8,9 +8,10 @@ import type {Board} from '@/types/board';
 import {HELP_LEVELS, type LogEntry} from '@/types/history';
 import type {Language} from '@/types/language';
 import type {Profile} from '@/types/profile';
-import type {QuickBoard, Schedule} from '@/types/routine';
+import type {QuickBoard} from '@/types/routine';
 import {createBoard, type NewId} from '@/utils/board';
 import {createLogEntry} from '@/utils/logEntry';
+import {withNotificationIds} from '@/utils/reminders';
 import {loadSnapshot} from '@/utils/snapshot';
 import {readyRoutineSteps} from '@/utils/symbolPictures';
 
@@ -73,13 +74,14 @@ function sampleRoutines(profileId: string, {now, language, newId}: Context) {
       panels: readyRoutineSteps(routine, language),
     };
     const quickBoard: QuickBoard = {
-      id: newId(),
+      // Fixed, so that the rules in memory still fit after a second load.
+      id: `${profileId}-${id}`,
       profileId,
       name,
       snapshot,
       createdAt,
     };
-    const schedule: Schedule = {
+    const schedule = withNotificationIds({
       id: newId(),
       profileId,
       quickBoardId: quickBoard.id,
@@ -89,7 +91,7 @@ function sampleRoutines(profileId: string, {now, language, newId}: Context) {
       notificationIds: [],
       savedAt: createdAt,
       handledAt: createdAt,
-    };
+    });
     const board = loadSnapshot(
       createBoard(profileId, now, newId),
       snapshot,

@@ -1,15 +1,15 @@
 import * as Notifications from 'expo-notifications';
 
 import {i18n} from '@/services/i18n';
-import type {Reminder} from '@/types/reminder';
+import type {Reminder, ReminderPermission} from '@/types/reminder';
 
 export type Reminders = {
-  isAllowed: () => Promise<boolean>;
+  checkPermission: () => Promise<ReminderPermission>;
   /** Prompts if the phone still lets it. */
-  askPermission: () => Promise<boolean>;
+  askPermission: () => Promise<ReminderPermission>;
   pendingIds: () => Promise<string[]>;
-  /** Replaces a pending reminder with the same id. */
-  set: (reminder: Reminder) => Promise<void>;
+  /** Each replaces a pending reminder with the same id. */
+  set: (reminders: Reminder[]) => Promise<void>;
   cancel: (id: string) => Promise<void>;
   /** Decides which reminders show while the app is open. */
   showWhileOpen: (shouldShow: (id: string) => boolean) => void;
@@ -26,21 +26,32 @@ function createChannel() {
 
 function triggerFor({when}: Reminder): Notifications.NotificationTriggerInput {
   const {DATE, WEEKLY} = Notifications.SchedulableTriggerInputTypes;
-  if ('at' in when) return {type: DATE, date: when.at, channelId: CHANNEL_ID};
+  if ('at' in when) {
+    // iOS rounds down to a second, and refuses a time that has passed.
+    const date = Math.ceil(when.at / 1000) * 1000;
+    return {type: DATE, date, channelId: CHANNEL_ID};
+  }
 
   const {day, hour, minute} = when;
   return {type: WEEKLY, weekday: day + 1, hour, minute, channelId: CHANNEL_ID};
 }
 
+function permissionFrom({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  return {isAllowed: granted, canAsk: canAskAgain};
+}
+
 export const phoneReminders: Reminders = {
-  async isAllowed() {
-    return (await Notifications.getPermissionsAsync()).granted;
+  async checkPermission() {
+    return permissionFrom(await Notifications.getPermissionsAsync());
   },
 
   async askPermission() {
     // Android 13 shows no prompt until a channel exists.
     await createChannel();
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return permissionFrom(await Notifications.requestPermissionsAsync());
   },
 
   async pendingIds() {
@@ -48,12 +59,16 @@ export const phoneReminders: Reminders = {
     return pending.map(request => request.identifier);
   },
 
-  async set(reminder) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: reminder.id,
-      content: {title: reminder.title, body: reminder.body, sound: true},
-      trigger: triggerFor(reminder),
-    });
+  async set(reminders) {
+    // Restored rules arrive without a prompt, and so without a channel.
+    await createChannel();
+    for (const reminder of reminders) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: reminder.id,
+        content: {title: reminder.title, body: reminder.body, sound: true},
+        trigger: triggerFor(reminder),
+      });
+    }
   },
 
   cancel: id => Notifications.cancelScheduledNotificationAsync(id),

@@ -5,6 +5,8 @@ import type {Reminders} from '@/services/reminders';
 type ReminderPermissionStore = {
   /** Null until the phone has answered. */
   isAllowed: boolean | null;
+  /** False once only the phone's settings can allow them. */
+  canAsk: boolean;
   check: (reminders: Reminders) => Promise<void>;
   ask: (reminders: Reminders) => Promise<void>;
 };
@@ -12,7 +14,8 @@ type ReminderPermissionStore = {
 export const useReminderPermissionStore = create<ReminderPermissionStore>(
   set => ({
     isAllowed: null,
-    check: async reminders => set({isAllowed: await reminders.isAllowed()}),
-    ask: async reminders => set({isAllowed: await reminders.askPermission()}),
+    canAsk: true,
+    check: async reminders => set(await reminders.checkPermission()),
+    ask: async reminders => set(await reminders.askPermission()),
   }),
 );

@@ -1,5 +1,8 @@
 import {useEntitlementWatch} from '@/hooks/useEntitlementWatch';
 import {usePickRecovery} from '@/hooks/usePhotoPick';
+import {useReminderSync} from '@/hooks/useReminderSync';
+import {useScheduledBoards} from '@/hooks/useScheduledBoards';
+import {useScheduleReading} from '@/hooks/useSchedules';
 import {useStorageUpkeep} from '@/hooks/useStorageUpkeep';
 import {useTimerEnd} from '@/hooks/useTimerEnd';
 
@@ -9,6 +12,9 @@ export default function Lifecycle() {
   useStorageUpkeep();
   useEntitlementWatch();
   useTimerEnd();
+  useScheduleReading();
+  useScheduledBoards();
+  useReminderSync();
 
   return null;
 }

@@ -25,7 +25,7 @@ const en = {
       'A board loads at its time, or when you open Pasito in the next {{hours}} hours. Reminders may come late when your phone is saving battery.',
     unreadableTitle: 'Schedules couldn’t be read',
     unreadableMessage:
-      'Nothing was erased, but scheduled boards may not load until you try again.',
+      'Nothing was erased, but scheduled boards may not load. Pasito tries again each time you open it.',
     deleteBoardTitle: 'Delete “{{name}}”?',
     deleteBoardMessage: 'Its photos and its history stay.',
     deleteBoardSchedules_one: 'This schedule goes with it:',
@@ -41,7 +41,7 @@ const en = {
       'Your phone holds only the next {{limit}} reminders. Pasito adds the later ones each time you open it.',
     failedTitle: 'Reminders couldn’t be set',
     failedMessage:
-      'Some reminders may not arrive. Schedules and timers still work when Pasito is open.',
+      'Some reminders may not arrive. Pasito tries to set them again each time you open it.',
   },
 };
 
@@ -72,7 +72,7 @@ const es: typeof en = {
       'El tablero se carga a su hora, o cuando abres Pasito en las {{hours}} horas siguientes. Los recordatorios pueden llegar tarde si el teléfono está ahorrando batería.',
     unreadableTitle: 'No se pudieron leer los horarios',
     unreadableMessage:
-      'No se borró nada, pero puede que los tableros no se carguen a su hora hasta que vuelvas a intentarlo.',
+      'No se borró nada, pero puede que los tableros no se carguen a su hora. Pasito vuelve a intentarlo cada vez que lo abres.',
     deleteBoardTitle: '¿Eliminar “{{name}}”?',
     deleteBoardMessage: 'Sus fotos y su historial se conservan.',
     deleteBoardSchedules_one: 'También se eliminará este horario:',
@@ -89,7 +89,7 @@ const es: typeof en = {
       'El teléfono solo guarda los próximos {{limit}} recordatorios. Pasito añade los siguientes cada vez que lo abres.',
     failedTitle: 'No se pudieron programar los recordatorios',
     failedMessage:
-      'Puede que algunos recordatorios no lleguen. Los horarios y los temporizadores siguen funcionando con Pasito abierto.',
+      'Puede que algunos recordatorios no lleguen. Pasito intenta programarlos de nuevo cada vez que lo abres.',
   },
 };
 

@@ -3,6 +3,8 @@ import {browserPhotoFiles} from '@/dev/browser/photoFiles';
 import BrowserTimePicker from '@/dev/browser/TimePicker';
 import type {Services} from '@/services/services';
 
+const ALLOWED = {isAllowed: true, canAsk: true};
+
 const pendingReminders = new Set<string>();
 
 /** What a phone provides and a browser lacks. */
@@ -25,10 +27,11 @@ export const browserServices = {
 
   // Reminders are accepted, and never shown.
   reminders: {
-    isAllowed: async () => true,
-    askPermission: async () => true,
+    checkPermission: async () => ALLOWED,
+    askPermission: async () => ALLOWED,
     pendingIds: async () => [...pendingReminders],
-    set: async ({id}) => void pendingReminders.add(id),
+    set: async reminders =>
+      reminders.forEach(({id}) => pendingReminders.add(id)),
     cancel: async id => void pendingReminders.delete(id),
     showWhileOpen: () => {},
   },

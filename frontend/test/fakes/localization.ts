@@ -8,7 +8,11 @@ export function useLocales() {
   return getLocales();
 }
 
-export function useCalendars() {
+export function getCalendars() {
   const {uses24hourClock, timeZone, firstWeekday} = phone;
   return [{uses24hourClock, timeZone, firstWeekday}];
+}
+
+export function useCalendars() {
+  return getCalendars();
 }

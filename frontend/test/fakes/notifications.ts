@@ -8,6 +8,12 @@ export const AndroidImportance = {HIGH: 6};
 
 export const SchedulableTriggerInputTypes = {DATE: 'date', WEEKLY: 'weekly'};
 
+export const scheduler = {
+  isFailing: false,
+  /** The identifier of every request that was accepted, in order. */
+  accepted: [],
+};
+
 export async function setNotificationChannelAsync(id) {
   phone.notificationChannels.add(id);
 }
@@ -15,6 +21,7 @@ export async function setNotificationChannelAsync(id) {
 export async function getPermissionsAsync() {
   return {
     granted: phone.wasAskedAboutNotifications && phone.allowsNotifications,
+    canAskAgain: !phone.wasAskedAboutNotifications,
   };
 }
 
@@ -31,6 +38,8 @@ export async function scheduleNotificationAsync(request) {
   if (type === 'weekly' && !(weekday >= 1 && weekday <= 7)) {
     throw new RangeError('The weekday parameter needs to be between 1 and 7');
   }
+  if (scheduler.isFailing) throw new Error('Failed to schedule notification');
+  scheduler.accepted.push(request.identifier);
   phone.notifications.delete(request.identifier);
   // iOS drops those past its limit without an error.
   if (

@@ -1,0 +1,85 @@
+import {router, useNavigation} from 'expo-router';
+import {usePreventRemove} from 'expo-router/react-navigation';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import IconButton from '@/components/common/IconButton';
+import PillButton from '@/components/common/PillButton';
+import Screen from '@/components/common/Screen';
+import ScheduleForm from '@/components/schedules/ScheduleForm';
+import {deleteSchedule} from '@/hooks/actions/schedules';
+import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
+import {useDiscardQuestion} from '@/hooks/useDiscardQuestion';
+import {useScheduleSave} from '@/hooks/useScheduleSave';
+import {useServices} from '@/hooks/useServices';
+import type {Schedule} from '@/types/routine';
+import {hasSameChoices} from '@/utils/schedules';
+
+type Props = {schedule: Schedule; isNew: boolean};
+
+export default function ScheduleEditor({schedule, isNew}: Props) {
+  const {t} = useTranslation();
+  const {dialogs} = useServices();
+  const navigation = useNavigation();
+  const mayDiscard = useDiscardQuestion();
+  const save = useScheduleSave();
+  const [draft, setDraft] = useState(schedule);
+  const [isFinished, setIsFinished] = useState(false);
+  useBusyWhileOpen();
+
+  usePreventRemove(
+    !isFinished && !hasSameChoices(draft, schedule),
+    async ({data}) => {
+      if (await mayDiscard()) navigation.dispatch(data.action);
+    },
+  );
+
+  useEffect(() => {
+    if (isFinished) router.back();
+  }, [isFinished]);
+
+  function handleSave() {
+    save(draft);
+    setIsFinished(true);
+  }
+
+  async function handleDelete() {
+    const isSure = await dialogs.confirm({
+      title: t('schedules.deleteTitle'),
+      message: t('schedules.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    deleteSchedule(schedule);
+    setIsFinished(true);
+  }
+
+  return (
+    <Screen
+      title={t(isNew ? 'schedules.newTitle' : 'schedules.editTitle')}
+      action={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('schedules.delete')}
+            onPress={handleDelete}
+          />
+        )
+      }
+      footer={
+        <PillButton
+          label={t('common.save')}
+          disabled={draft.days.length === 0}
+          onPress={handleSave}
+        />
+      }
+    >
+      <ScheduleForm
+        draft={draft}
+        onChange={changes => setDraft(before => ({...before, ...changes}))}
+      />
+    </Screen>
+  );
+}
