@@ -13,6 +13,7 @@ type QuickBoardStore = {
   open: (profileId: string, quickBoards: QuickBoard[]) => void;
   /** Shows the change only once it is stored, and rejects if it is not. */
   save: (change: (quickBoards: QuickBoard[]) => QuickBoard[]) => Promise<void>;
+  rename: (id: string, name: string) => Promise<void>;
 };
 
 const inTurn = createQueue();
@@ -33,4 +34,9 @@ export const useQuickBoardStore = create<QuickBoardStore>((set, get) => ({
       await writeValue(slots.quickBoards(profileId), quickBoards);
       if (get().profileId === profileId) set({quickBoards});
     }),
+
+  rename: (id, name) =>
+    get().save(quickBoards =>
+      quickBoards.map(saved => (saved.id === id ? {...saved, name} : saved)),
+    ),
 }));

@@ -28,8 +28,9 @@ export async function eraseLeftovers({
   const keys = await listKeys();
   for (const id of marked) {
     if (profiles.some(profile => profile.id === id)) continue;
-    await removeKeys(keys.filter(key => ownerOfKey(key) === id));
+    // The files go first, so that a full phone has room for the writes.
     await photoFiles.removeAll(id);
+    await removeKeys(keys.filter(key => ownerOfKey(key) === id));
     await removePin(secrets, id);
   }
   await removeKeys([slots.leftovers.key]);

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {Platform} from 'react-native';
 
 import {phone, recordWrite} from '@/test/fakes/phone';
 
@@ -85,9 +86,13 @@ export class File {
 
   static async pickFileAsync() {
     if (!phone.nextFile) return {result: null, canceled: true};
-    const copy = new File(Paths.cache, 'picked-file');
-    phone.files.set(copy.uri, new Uint8Array(phone.nextFile));
-    return {result: copy, canceled: false};
+    // iOS hands over a temporary copy, and Android the adult's own file.
+    const picked =
+      Platform.OS === 'ios'
+        ? new File(phone.container, 'tmp', 'picked.zip')
+        : new File('content://downloads', 'picked.zip');
+    phone.files.set(picked.uri, new Uint8Array(phone.nextFile));
+    return {result: picked, canceled: false};
   }
 
   static async downloadFileAsync(url, file) {
@@ -122,9 +127,14 @@ export class File {
     return phone.files.get(this.uri);
   }
 
-  async move(destination) {
-    if (destination.exists) throw new Error(`${destination.uri} exists`);
+  async copy(destination, {overwrite = false} = {}) {
+    if (destination.exists && !overwrite)
+      throw new Error(`${destination.uri} exists`);
     destination.write(await this.bytes());
+  }
+
+  async move(destination, options) {
+    await this.copy(destination, options);
     this.delete();
     this.uri = destination.uri;
   }

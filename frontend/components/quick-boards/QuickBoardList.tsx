@@ -1,0 +1,50 @@
+import {router} from 'expo-router';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View} from 'react-native';
+
+import EmptyState from '@/components/common/EmptyState';
+import PillButton from '@/components/common/PillButton';
+import QuickBoardCard from '@/components/quick-boards/QuickBoardCard';
+import {loadRoutine} from '@/hooks/actions/board';
+import {useQuickBoardStore} from '@/store/quickBoardStore';
+import type {QuickBoard} from '@/types/routine';
+
+type Props = {onOptions: (quickBoard: QuickBoard) => void};
+
+export default function QuickBoardList({onOptions}: Props) {
+  const {t} = useTranslation();
+  const quickBoards = useQuickBoardStore(state => state.quickBoards);
+
+  function handleLoad({snapshot, name}: QuickBoard) {
+    loadRoutine(snapshot, name);
+    router.dismissTo('/');
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-t-sheet bg-tint">
+      <FlatList
+        data={quickBoards}
+        contentContainerClassName="grow gap-2 p-3"
+        renderItem={({item}) => (
+          <QuickBoardCard
+            quickBoard={item}
+            onLoad={() => handleLoad(item)}
+            onOptions={() => onOptions(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bookmark-outline"
+            title={t('quickBoards.emptyTitle')}
+            message={t('quickBoards.emptyMessage')}
+          >
+            <PillButton
+              label={t('quickBoards.toBoard')}
+              onPress={() => router.dismissTo('/')}
+            />
+          </EmptyState>
+        }
+      />
+    </View>
+  );
+}
