@@ -1,5 +1,5 @@
-import {router} from 'expo-router';
-import {useCallback, useEffect, useState} from 'react';
+import {router, useIsFocused} from 'expo-router';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useIsPremium} from '@/hooks/usePremium';
@@ -70,15 +70,19 @@ export function usePurchase() {
 /** Once premium begins, leaves the Paywall for the feature that led to it. */
 export function useReturnToWantedFeature(): void {
   const isPremium = useIsPremium();
+  const isFocused = useIsFocused();
   const wantedFeature = usePurchaseStore(state => state.wantedFeature);
   const setWantedFeature = usePurchaseStore(state => state.setWantedFeature);
 
-  useEffect(() => {
-    if (!isPremium || !wantedFeature) return;
+  const handleClosed = useEffectEvent(() => {
     setWantedFeature(null);
-    router.back();
-    wantedFeature();
-  }, [isPremium, wantedFeature, setWantedFeature]);
+    if (isPremium) wantedFeature?.();
+  });
 
-  useEffect(() => () => setWantedFeature(null), [setWantedFeature]);
+  useEffect(() => {
+    if (isPremium && isFocused && wantedFeature) router.back();
+  }, [isPremium, isFocused, wantedFeature]);
+
+  // The feature may navigate or lock, so it waits until this screen is gone.
+  useEffect(() => () => handleClosed(), []);
 }
