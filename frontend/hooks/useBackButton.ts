@@ -1,12 +1,11 @@
 import {useEffect, useEffectEvent} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler} from 'react-native';
 
 /** Takes over Android's Back while mounted. The newest caller wins. */
 export function useBackButton(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

@@ -90,12 +90,18 @@ export function button(name) {
 }
 
 export async function press(element) {
+  phone.taps += 1;
   fireEvent.press(element);
   await wait();
 }
 
 export function tap(name, role = 'button') {
   return press(screen.getByRole(role, {name}));
+}
+
+export async function screenReaderAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
+  await wait();
 }
 
 export async function toggle(name) {

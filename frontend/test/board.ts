@@ -22,6 +22,17 @@ export function panelNames() {
   return panels().map(panel => panel.props.accessibilityLabel);
 }
 
+/** The same, without roles and places. */
+export function labels() {
+  return panelNames().map(name =>
+    name.replace(/^(First|Then), |, step \d.*$/g, ''),
+  );
+}
+
+export function isLocked() {
+  return screen.queryByRole('button', {name: /to unlock/}) !== null;
+}
+
 export function currentPanelName() {
   return screen.getByRole('button', {name: /step \d of \d/, selected: true})
     .props.accessibilityLabel;

@@ -42,6 +42,7 @@ function freshPhone() {
     /** Alerts that are still open. */
     alerts: [],
     spoken: [],
+    taps: 0,
     chimes: 0,
     awakeHolds: 0,
     isOnline: true,
