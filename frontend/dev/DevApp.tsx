@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {Platform, View} from 'react-native';
 
 import {loadBrowserPhotos} from '@/dev/browser/photoFiles';
+import {makePointerActAsOnPhone} from '@/dev/browser/pointer';
 import ControlPanel from '@/dev/ControlPanel';
 import {devServices} from '@/dev/devServices';
 import {useSwitches} from '@/dev/switches';
@@ -12,7 +13,9 @@ const routes = require.context('../app', true, /\.tsx?$/);
 
 async function prepareStandIns() {
   await useSwitches.persist.rehydrate();
-  if (Platform.OS === 'web') await loadBrowserPhotos();
+  if (Platform.OS !== 'web') return;
+  makePointerActAsOnPhone();
+  await loadBrowserPhotos();
 }
 
 /** The app's own routes, with stand-ins handed in and their controls below. */
