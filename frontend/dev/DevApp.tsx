@@ -33,8 +33,8 @@ export default function DevApp() {
     <ServicesContext value={devServices}>
       <View style={{flex: 1}}>
         <ExpoRoot context={routes} />
+        {showsControls && <ControlPanel />}
       </View>
-      {showsControls && <ControlPanel />}
     </ServicesContext>
   );
 }

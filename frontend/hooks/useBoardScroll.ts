@@ -6,8 +6,9 @@ import {useReduceMotion} from '@/hooks/useReduceMotion';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 import type {Panel} from '@/types/board';
 import {type BoardPlan, rowOffset} from '@/utils/boardPlan';
+import {hasPicture} from '@/utils/pictures';
 
-/** Keeps the current step in view, and shows a step that was just added. */
+/** Keeps the current step in view, and shows an empty step that was just added. */
 export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
   const current = useCurrentPanel();
   const isMotionReduced = useReduceMotion();
@@ -16,7 +17,7 @@ export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
     state => state.settings.tutorialDone,
   );
   const scrollView = useRef<ScrollView>(null);
-  const earlierPanels = useRef(panels);
+  const earlierCount = useRef(panels.length);
 
   const show = useEffectEvent((panel: Panel | undefined) => {
     if (!panel) return;
@@ -31,16 +32,15 @@ export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
   );
 
   useEffect(() => {
-    const added = panels.filter(
-      ({id}) => !earlierPanels.current.some(earlier => earlier.id === id),
-    );
-    earlierPanels.current = panels;
-    if (added.length === 1) show(added[0]);
+    const beforeThen = panels[panels.length - 2];
+    if (panels.length > earlierCount.current && !hasPicture(beforeThen))
+      show(beforeThen);
+    earlierCount.current = panels.length;
   }, [panels]);
 
   useEffect(
     () => showCurrent(),
-    [current?.id, isLocked, tutorialDone, plan.columns],
+    [current?.id, isLocked, tutorialDone, plan.cardWidth],
   );
 
   return scrollView;

@@ -10,7 +10,7 @@ const PICTURE_MARGIN = 10;
 const TAG = {width: 108, height: 38};
 const MIN_LABEL_HEIGHT = 48;
 const MIN_CARD_WIDTH = 100;
-const MIN_PICTURE_SIDE = {vertical: 110, sideBySide: 52};
+const MIN_PICTURE_SIDE = {vertical: 102, sideBySide: 52};
 const MAX_SIDE_BY_SIDE_STRETCH = 24;
 // Of the font size, for bold text. A label that needs more makes its card grow.
 const LETTER_WIDTH = 0.56;

@@ -14,7 +14,7 @@ export default function ThenStrip({panel}: Props) {
     <View
       aria-hidden
       testID="then-strip"
-      className="flex-row items-center gap-3 bg-then px-4 py-1.5"
+      className="absolute inset-x-0 bottom-0 flex-row items-center gap-3 bg-then px-4 py-1.5"
     >
       <Text
         maxFontSizeMultiplier={1.2}

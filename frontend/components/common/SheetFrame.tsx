@@ -48,7 +48,12 @@ function Header() {
 }
 
 function Background({style}: BottomSheetBackgroundProps) {
-  return <View style={style} className="rounded-t-sheet bg-page" />;
+  return (
+    <View
+      style={style}
+      className="rounded-t-sheet border border-b-0 border-hairline bg-page"
+    />
+  );
 }
 
 export default function SheetFrame({
