@@ -1,6 +1,4 @@
-import {router, useNavigation} from 'expo-router';
-import {usePreventRemove} from 'expo-router/react-navigation';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import IconButton from '@/components/common/IconButton';
@@ -9,7 +7,7 @@ import Screen from '@/components/common/Screen';
 import ScheduleForm from '@/components/schedules/ScheduleForm';
 import {deleteSchedule} from '@/hooks/actions/schedules';
 import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
-import {useDiscardQuestion} from '@/hooks/useDiscardQuestion';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useScheduleSave} from '@/hooks/useScheduleSave';
 import {useServices} from '@/hooks/useServices';
 import type {Schedule} from '@/types/routine';
@@ -20,27 +18,14 @@ type Props = {schedule: Schedule; isNew: boolean};
 export default function ScheduleEditor({schedule, isNew}: Props) {
   const {t} = useTranslation();
   const {dialogs} = useServices();
-  const navigation = useNavigation();
-  const mayDiscard = useDiscardQuestion();
   const save = useScheduleSave();
   const [draft, setDraft] = useState(schedule);
-  const [isFinished, setIsFinished] = useState(false);
+  const leave = useLeaveGuard(!hasSameChoices(draft, schedule));
   useBusyWhileOpen();
-
-  usePreventRemove(
-    !isFinished && !hasSameChoices(draft, schedule),
-    async ({data}) => {
-      if (await mayDiscard()) navigation.dispatch(data.action);
-    },
-  );
-
-  useEffect(() => {
-    if (isFinished) router.back();
-  }, [isFinished]);
 
   function handleSave() {
     save(draft);
-    setIsFinished(true);
+    leave();
   }
 
   async function handleDelete() {
@@ -52,7 +37,7 @@ export default function ScheduleEditor({schedule, isNew}: Props) {
     });
     if (!isSure) return;
     deleteSchedule(schedule);
-    setIsFinished(true);
+    leave();
   }
 
   return (
