@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {SYMBOL_IMAGES} from '@/constants/symbols/images';
 import {useActiveProfile} from '@/hooks/useActiveProfile';
-import {useAttempt} from '@/hooks/useAttempt';
 import {useLanguage} from '@/hooks/useLanguage';
+import {useLongJob} from '@/hooks/useLongJob';
 import {useServices} from '@/hooks/useServices';
 import {inlinePhoto, inlineSymbol} from '@/services/inlineImages';
 import {useBoardStore} from '@/store/boardStore';
@@ -24,15 +24,14 @@ export function useDocuments() {
   const {exports, photoFiles} = useServices();
   const {name} = useActiveProfile();
   const language = useLanguage();
-  const attempt = useAttempt();
+  const runJob = useLongJob();
 
   const fileName = (kind: string) => datedFileName(kind, name, new Date());
 
   async function prepare(job: () => Promise<void>) {
-    const {progress, withProgress} = useBusyStore.getState();
     // Android refuses a second share while one is open.
-    if (progress) return;
-    await attempt(() => withProgress(t('documents.preparing'), job));
+    if (useBusyStore.getState().progress) return;
+    await runJob(t('documents.preparing'), job);
   }
 
   async function imageOf({photoId, symbolId, zoom}: Panel) {

@@ -1,11 +1,9 @@
-import {router, useNavigation} from 'expo-router';
-import {usePreventRemove} from 'expo-router/react-navigation';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAttempt} from '@/hooks/useAttempt';
 import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
-import {useDiscardQuestion} from '@/hooks/useDiscardQuestion';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useServices} from '@/hooks/useServices';
 import {removeLogEntry, replaceLogEntry} from '@/services/storage/history';
 import {useToastStore} from '@/store/toastStore';
@@ -18,12 +16,9 @@ type Details = Pick<LogEntry, 'outcome' | 'help' | 'note'>;
 export function useEntryDraft(entry: LogEntry) {
   const {t} = useTranslation();
   const {dialogs} = useServices();
-  const navigation = useNavigation();
   const attempt = useAttempt();
-  const mayDiscard = useDiscardQuestion();
   const showToast = useToastStore(state => state.show);
   const [draft, setDraft] = useState(entry);
-  const [isSaved, setIsSaved] = useState(false);
   useBusyWhileOpen();
 
   const note = draft.note.trim();
@@ -34,14 +29,7 @@ export function useEntryDraft(entry: LogEntry) {
     draft.outcome !== entry.outcome ||
     draft.help !== entry.help ||
     draft.note !== entry.note;
-
-  usePreventRemove(isChanged && !isSaved, async ({data}) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
-  });
-
-  useEffect(() => {
-    if (isSaved) router.back();
-  }, [isSaved]);
+  const leave = useLeaveGuard(isChanged);
 
   function change(details: Partial<Details>) {
     setDraft(current => ({...current, ...details}));
@@ -51,7 +39,7 @@ export function useEntryDraft(entry: LogEntry) {
     if (noteError) return;
     if (!(await attempt(() => replaceLogEntry({...draft, note})))) return;
     showToast(t('entry.saved'));
-    setIsSaved(true);
+    leave();
   }
 
   async function remove() {

@@ -37,7 +37,7 @@ export default function DayCell({
       aria-selected={isChosen}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-12 flex-1 items-center gap-0.5 pt-0.5 active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
+      className={`flex-1 items-center gap-0.5 pt-0.5 active:opacity-50 ${disabled ? 'opacity-40' : 'min-h-12'}`}
     >
       <View
         className={`min-h-[30px] min-w-[30px] items-center justify-center rounded-full border ${isToday ? 'border-accent' : 'border-transparent'} ${isChosen ? 'bg-accent' : 'bg-transparent'}`}

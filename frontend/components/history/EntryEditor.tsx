@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import Chip from '@/components/common/Chip';
 import IconButton from '@/components/common/IconButton';
@@ -22,6 +22,7 @@ export default function EntryEditor({entry}: Props) {
   const {t} = useTranslation();
   const formats = useDateFormats();
   const {draft, noteError, change, save, remove} = useEntryDraft(entry);
+  const {width, height} = useWindowDimensions();
   const form = useRef<ScrollView>(null);
   const isTyping = useRef(false);
 
@@ -30,18 +31,25 @@ export default function EntryEditor({entry}: Props) {
     if (isTyping.current) form.current?.scrollToEnd();
   }
 
+  // In landscape, a footer over the keyboard would leave no room for the note.
+  const isLandscape = width > height;
+  const saveButton = <PillButton label={t('common.save')} onPress={save} />;
+
   return (
     <Screen
       title={t('entry.title')}
       action={
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          label={t('entry.delete')}
-          onPress={remove}
-        />
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('entry.delete')}
+            onPress={remove}
+          />
+          {isLandscape && saveButton}
+        </View>
       }
-      footer={<PillButton label={t('common.save')} onPress={save} />}
+      footer={!isLandscape && saveButton}
     >
       <ScrollView
         ref={form}

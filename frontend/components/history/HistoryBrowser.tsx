@@ -86,7 +86,7 @@ export default function HistoryBrowser({entries, today, onExport}: Props) {
   return (
     <View className="flex-1 flex-row">
       {isLandscape && (
-        <View className="w-1/2">
+        <View className="w-1/2 min-w-[360px]">
           <ScrollView>{calendar}</ScrollView>
         </View>
       )}

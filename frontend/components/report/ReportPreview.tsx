@@ -35,7 +35,7 @@ function Contents({report, wording}: Props) {
       <SectionTitle title={t('report.completedByRoutine')} />
       {routines.slice(0, PREVIEWED_ROUTINES).map(({title, completed}) => (
         <View key={title} accessible className={ROW}>
-          <RowText label={title || t('history.untitled')} />
+          <RowText label={title || t('report.untitled')} />
           <Text className="text-body text-soft">{countText(completed, t)}</Text>
         </View>
       ))}

@@ -56,6 +56,7 @@ const STYLES = `
   .beside .label { text-align: left; }
   .hint { break-before: page; padding-bottom: 8px; color: ${INKS.soft}; text-align: center; }
   .cut-outs .card { justify-content: center; border-style: dashed; }
+  .words { display: grid; gap: ${GAP}px; }
   .word { min-height: 96px; font-size: 32px; }
 `;
 
@@ -150,8 +151,9 @@ function cutOutSheet({panels}: PrintedBoard, t: TFunction): Markup {
   const words = (['first', 'then'] as const).map(
     role => html`<p class="card word ${role}">${t(`board.${role}`)}</p>`,
   );
+  const cards = [...steps, html`<div class="words">${words}</div>`];
   return html`<p class="hint">${t('printout.cutOut')}</p>
-    ${sheet(CUT_OUT_GRID, [...steps, ...words])}`;
+    ${sheet(CUT_OUT_GRID, cards)}`;
 }
 
 /** One page with the board as it looks, and one with cards to cut out. */

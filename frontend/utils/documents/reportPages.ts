@@ -26,7 +26,7 @@ const STYLES = `
   .routines col { width: 54%; }
   .routines td:first-child { padding-right: 16px; }
   .percent { display: inline-block; width: 44px; }
-  .help td { border: 0; }
+  .help td { padding-right: 10px; border: 0; }
   .notes col { width: 32%; }
   .note { white-space: pre-line; }
 `;
@@ -71,7 +71,7 @@ function routineTable({routines}: Report, wording: Wording): Markup {
   const rows = routines.map(
     ({title, completed, independent}) =>
       html`<tr>
-        <td>${title || t('history.untitled')}</td>
+        <td>${title || t('report.untitled')}</td>
         <td>${shareText(completed, wording)}</td>
         <td>${shareText(independent, wording)}</td>
       </tr>`,
