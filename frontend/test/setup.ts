@@ -15,6 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/datetimepicker', () =>
   require('@/test/fakes/dateTimePicker'),
 );
+jest.mock('expo-asset', () => require('@/test/fakes/asset'));
 jest.mock('expo-audio', () => require('@/test/fakes/audio'));
 jest.mock('expo-crypto', () => require('@/test/fakes/crypto'));
 jest.mock('expo-file-system', () => require('@/test/fakes/fileSystem'));
