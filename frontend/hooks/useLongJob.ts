@@ -17,8 +17,11 @@ function countAndDraw(report: ReportProgress): Advance {
   let drawnAt = performance.now();
 
   return async pieceCount => {
-    report(++done, pieceCount);
+    done++;
+    if (done === pieceCount) return report(done, pieceCount);
     if (performance.now() - drawnAt < DRAW_EVERY_MS) return;
+
+    report(done, pieceCount);
     await new Promise(resolve => setTimeout(resolve));
     drawnAt = performance.now();
   };

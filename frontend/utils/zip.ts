@@ -59,7 +59,7 @@ export async function readZipEntry(
   if (size > MAX_ENTRY_BYTES) throw new Refusal('entryTooLarge');
 
   const packed = await readPackedBytes(file, entry);
-  // Inflating stops at the end of `out`, whatever the entry really holds.
+  // `out` caps the memory, whatever the entry really holds.
   const inflate = () => inflateSync(packed, {out: new Uint8Array(size)});
   const bytes = method === STORED ? packed : orRefuse(ifDamaged, inflate);
   if (crc32Of(bytes) !== entry.crc32) throw new Refusal(ifDamaged);

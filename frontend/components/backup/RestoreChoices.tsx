@@ -26,12 +26,14 @@ export default function RestoreChoices({backup}: Props) {
         <ListRow
           icon="person-add-outline"
           label={t('backup.add')}
+          hint={t('backup.addHint')}
           needsPremium
           onPress={() => withPremium(addAsNew)}
         />
         <ListRow
           icon="swap-horizontal-outline"
           label={t('backup.replace', {name: active.name})}
+          hint={t('backup.replaceHint')}
           onPress={() => replace(active)}
         />
       </View>

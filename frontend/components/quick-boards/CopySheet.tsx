@@ -30,10 +30,7 @@ export default function CopySheet({quickBoard, onClose}: Props) {
   }
 
   return (
-    <Sheet
-      title={t('quickBoards.copyTitle', {name: quickBoard.name})}
-      onClose={onClose}
-    >
+    <Sheet title={t('quickBoards.copy')} onClose={onClose}>
       {others.map(child => (
         <ProfileRow
           key={child.id}

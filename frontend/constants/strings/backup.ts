@@ -27,7 +27,9 @@ const en = {
     tooOld_one: `1 more entry is over ${HISTORY_DAYS} days old and won’t be restored.`,
     tooOld_other: `{{count}} more entries are over ${HISTORY_DAYS} days old and won’t be restored.`,
     add: 'Add as a new child',
+    addHint: 'Everyone on this phone stays as they are.',
     replace: 'Replace {{name}}',
+    replaceHint: 'The backup takes the place of all that this profile has now.',
     replaceTitle: 'Replace {{current}} with the backup of {{restored}}?',
     replaceMessage:
       'The board, photos, Quick Boards, schedules and history that {{current}} has now will be erased from this phone. Any PIN stays. This can’t be undone.',
@@ -62,7 +64,9 @@ const es: typeof en = {
     tooOld_one: `Otro registro tiene más de ${HISTORY_DAYS} días y no se restaurará.`,
     tooOld_other: `Otros {{count}} registros tienen más de ${HISTORY_DAYS} días y no se restaurarán.`,
     add: 'Añadir como perfil nuevo',
+    addHint: 'Los demás perfiles no cambian.',
     replace: 'Reemplazar el perfil de {{name}}',
+    replaceHint: 'La copia sustituye todo lo que tiene ahora.',
     replaceTitle:
       '¿Reemplazar el perfil de {{current}} con la copia de {{restored}}?',
     replaceMessage:

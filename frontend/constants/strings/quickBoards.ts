@@ -9,7 +9,6 @@ const en = {
     options: 'Options for {{name}}',
     nameTaken: 'Another Quick Board has this name.',
     copy: 'Copy to another child',
-    copyTitle: 'Copy “{{name}}” to',
     copying: 'Copying the routine',
     copied: '“{{name}}” copied to {{child}}',
     onlyChildTitle: 'No other child yet',
@@ -17,7 +16,7 @@ const en = {
     toProfiles: 'Open Profiles',
     send: 'Send as a file',
     sendNote:
-      'The file holds this routine and its photos, uncropped. It has no profile name, history or PIN.',
+      'A sent file holds this routine and its photos, uncropped. It has no profile name, history or PIN.',
     sending: 'Preparing the file',
     import: 'Import a routine',
     importing: 'Importing the routine',
@@ -36,7 +35,6 @@ const es: typeof en = {
     options: 'Opciones de {{name}}',
     nameTaken: 'Otro tablero rápido ya tiene este nombre.',
     copy: 'Copiar a otro perfil',
-    copyTitle: 'Copiar “{{name}}” a',
     copying: 'Copiando la rutina',
     copied: '“{{name}}” se copió al perfil de {{child}}',
     onlyChildTitle: 'Aún no hay otro perfil',
@@ -44,7 +42,7 @@ const es: typeof en = {
     toProfiles: 'Abrir Perfiles',
     send: 'Enviar como archivo',
     sendNote:
-      'El archivo lleva esta rutina y sus fotos sin recortar. No incluye el nombre del perfil, el historial ni el PIN.',
+      'El archivo que envías lleva esta rutina y sus fotos sin recortar. No incluye el nombre del perfil, el historial ni el PIN.',
     sending: 'Preparando el archivo',
     import: 'Importar una rutina',
     importing: 'Importando la rutina',
