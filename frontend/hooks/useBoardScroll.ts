@@ -19,8 +19,7 @@ export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
   const scrollView = useRef<ScrollView>(null);
   const earlierCount = useRef(panels.length);
 
-  const show = useEffectEvent((panel: Panel | undefined) => {
-    if (!panel) return;
+  const show = useEffectEvent((panel: Panel) => {
     scrollView.current?.scrollTo({
       y: rowOffset(plan, panels.indexOf(panel)),
       animated: tutorialDone && !isMotionReduced,
@@ -28,7 +27,7 @@ export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
   });
   // The tutorial points at the first card.
   const showCurrent = useEffectEvent(() =>
-    show(tutorialDone ? current : panels[0]),
+    show(tutorialDone ? (current ?? panels[panels.length - 1]) : panels[0]),
   );
 
   useEffect(() => {

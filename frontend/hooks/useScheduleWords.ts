@@ -1,8 +1,8 @@
-import {useCalendars} from 'expo-localization';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDateFormats} from '@/hooks/useDateFormats';
+import {useFirstWeekday} from '@/hooks/useFirstWeekday';
 import type {Schedule} from '@/types/routine';
 import {timeAsDate, weekdayAsDate, weekFrom} from '@/utils/weekTimes';
 
@@ -10,9 +10,7 @@ import {timeAsDate, weekdayAsDate, weekFrom} from '@/utils/weekTimes';
 export function useScheduleWords() {
   const {t} = useTranslation();
   const formats = useDateFormats();
-  const [{firstWeekday}] = useCalendars();
-  // The phone counts Sunday as 1.
-  const firstDay = firstWeekday ? firstWeekday - 1 : 0;
+  const firstDay = useFirstWeekday();
 
   const week = useMemo(
     () =>

@@ -2,7 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text, View} from 'react-native';
 
+import PanelCountdown from '@/components/timer/PanelCountdown';
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
+import {usePanelTimer} from '@/hooks/usePanelTimer';
 import {useIsPremium} from '@/hooks/usePremium';
 import type {Panel} from '@/types/board';
 import type {BoardPlan} from '@/utils/boardPlan';
@@ -19,6 +21,7 @@ export default function PanelCard({panel, plan, height, children}: Props) {
   const {t} = useTranslation();
   const isPremium = useIsPremium();
   const current = useCurrentPanel();
+  const timer = usePanelTimer(panel.id);
   const isNarrow = plan.cardWidth < NARROW_CARD_WIDTH;
 
   return (
@@ -27,6 +30,7 @@ export default function PanelCard({panel, plan, height, children}: Props) {
       style={{width: plan.cardWidth, minHeight: height}}
     >
       {children}
+      {timer && <PanelCountdown timer={timer} plan={plan} />}
       <View
         aria-hidden
         className={`pointer-events-none absolute left-0 top-0 min-h-8 min-w-8 items-center justify-center rounded-br-card rounded-tl-panel ${isNarrow ? 'px-2' : 'px-3.5'} ${TAG_COLORS[panel.role]}`}

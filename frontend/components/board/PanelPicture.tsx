@@ -5,9 +5,9 @@ import Icon from '@/components/common/Icon';
 import StepPicture from '@/components/pictures/StepPicture';
 import SavedMinutes from '@/components/timer/SavedMinutes';
 import TimerRing from '@/components/timer/TimerRing';
+import {usePanelTimer} from '@/hooks/usePanelTimer';
 import {usePhoto} from '@/hooks/usePhoto';
 import {useIsPremium} from '@/hooks/usePremium';
-import {useTimerStore} from '@/store/timerStore';
 import type {Panel} from '@/types/board';
 import {hasPicture} from '@/utils/pictures';
 
@@ -41,11 +41,10 @@ function Content({panel, side, isEditable}: Props) {
 /** A panel's picture, with its check mark and its timer. */
 export default function PanelPicture({panel, side, isEditable}: Props) {
   const isPremium = useIsPremium();
-  const timer = useTimerStore(state =>
-    state.timer?.panelId === panel.id ? state.timer : null,
-  );
+  const timer = usePanelTimer(panel.id);
 
   const isChecked = isPremium && panel.checked;
+  const isOver = isChecked || (isPremium && panel.passed);
   const savedMinutes =
     isPremium && isEditable && !timer ? panel.timerMinutes : null;
   const tickSide = Math.max(28, side * 0.3);
@@ -55,7 +54,7 @@ export default function PanelPicture({panel, side, isEditable}: Props) {
       className="items-center justify-center"
       style={{width: side, height: side}}
     >
-      <View className={isChecked ? 'opacity-40' : 'opacity-100'}>
+      <View className={isOver ? 'opacity-40' : 'opacity-100'}>
         <Content
           panel={panel}
           side={timer ? side * SIZE_IN_RING : side}

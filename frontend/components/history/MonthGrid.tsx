@@ -1,6 +1,5 @@
 import {addMonths} from 'date-fns/addMonths';
 import {startOfMonth} from 'date-fns/startOfMonth';
-import {useCalendars} from 'expo-localization';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text, View} from 'react-native';
@@ -9,6 +8,7 @@ import IconButton from '@/components/common/IconButton';
 import DayCell from '@/components/history/DayCell';
 import {HISTORY_DAYS} from '@/constants/limits';
 import {useDateFormats} from '@/hooks/useDateFormats';
+import {useFirstWeekday} from '@/hooks/useFirstWeekday';
 import {dateOfDay, dayOf, firstDayOfWindow} from '@/utils/days';
 import type {EntriesByDay} from '@/utils/history';
 import {weeksOfMonth} from '@/utils/monthGrid';
@@ -23,11 +23,10 @@ type Props = {
 export default function MonthGrid({byDay, today, chosenDay, onChoose}: Props) {
   const {t} = useTranslation();
   const formats = useDateFormats();
-  const [{firstWeekday}] = useCalendars();
+  const firstWeekday = useFirstWeekday();
   const [month, setMonth] = useState(() => startOfMonth(dateOfDay(chosenDay)));
 
-  // The phone counts weekdays from 1.
-  const weeks = weeksOfMonth(month, (firstWeekday ?? 1) - 1);
+  const weeks = weeksOfMonth(month, firstWeekday);
   const nextMonth = addMonths(month, 1);
   const firstDay = firstDayOfWindow(dateOfDay(today), HISTORY_DAYS);
   // After a journey west, entries can lie ahead of today.

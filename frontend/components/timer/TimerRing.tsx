@@ -7,9 +7,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import Icon from '@/components/common/Icon';
 import Ring from '@/components/common/Ring';
-import TimeLeft from '@/components/timer/TimeLeft';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import type {Timer} from '@/types/timer';
 import {remainingMs} from '@/utils/timer';
@@ -36,18 +34,12 @@ export default function TimerRing({timer, side}: Props) {
   }, [timer, isForeground, shareLeft]);
 
   return (
-    <View className="pointer-events-none absolute inset-0 items-center">
+    <View className="pointer-events-none absolute inset-0">
       <Ring
         progress={shareLeft}
         side={side}
         thickness={Math.max(4, side * 0.055)}
       />
-      <View className="absolute -bottom-1.5 flex-row items-center gap-1 rounded-full border border-hairline bg-panel px-2">
-        {timer.pausedAt !== null && (
-          <Icon name="pause" size={14} color="accent" />
-        )}
-        <TimeLeft timer={timer} size={Math.max(12, side * 0.1)} />
-      </View>
     </View>
   );
 }

@@ -26,8 +26,9 @@ export default function TimerSetup({panel, onDone}: Props) {
 
   function handleStart(chosenMinutes: number) {
     startTimer(panel, chosenMinutes);
-    // A notification covers an end in the background.
-    void askPermission(reminders);
+    askPermission(reminders).catch(() => {
+      // Without a notification, an end in the background shows on return.
+    });
     onDone();
   }
 
