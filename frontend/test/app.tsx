@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderRouter} from 'expo-router/testing-library';
 import path from 'node:path';
+import {Profiler} from 'react';
 import {AppState} from 'react-native';
 
 import FakeAdBanner from '@/dev/FakeAdBanner';
@@ -13,7 +14,7 @@ import {listeners} from '@/test/fakes/system';
 import {forgetStores} from '@/test/fakes/zustand';
 
 const ROUTES = path.resolve(__dirname, '../app');
-const FRAME_MS = 20;
+export const FRAME_MS = 20;
 
 export const services = {
   ...phoneServices,
@@ -37,7 +38,9 @@ export async function wait(ms = 0) {
 export async function launch(handedIn = services) {
   renderRouter(ROUTES, {
     wrapper: ({children}) => (
-      <ServicesContext value={handedIn}>{children}</ServicesContext>
+      <Profiler id="app" onRender={() => (phone.commits += 1)}>
+        <ServicesContext value={handedIn}>{children}</ServicesContext>
+      </Profiler>
     ),
   });
   await wait();
@@ -104,9 +107,20 @@ export async function screenReaderAction(element, actionName) {
   await wait();
 }
 
+/** By label, since the testing library knows only iOS's switch by its role. */
+function switchNamed(name) {
+  return screen
+    .getAllByLabelText(name)
+    .find(({props}) => props.accessibilityRole === 'switch');
+}
+
+export function isOn(name) {
+  const {value: onIos, on: onAndroid} = switchNamed(name).props;
+  return onIos ?? onAndroid;
+}
+
 export async function toggle(name) {
-  const control = screen.getByRole('switch', {name});
-  fireEvent(control, 'valueChange', !control.props.value);
+  fireEvent(switchNamed(name), 'valueChange', !isOn(name));
   await wait();
 }
 

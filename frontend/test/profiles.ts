@@ -2,11 +2,19 @@ import {screen} from '@testing-library/react-native';
 
 import {openFromMenu, tap, type} from '@/test/app';
 import {enterPin} from '@/test/board';
+import {phone} from '@/test/fakes/phone';
 
 export function activeChild() {
   return screen
     .getByRole('button', {name: /switch child/})
     .props.accessibilityLabel.replace(', switch child', '');
+}
+
+/** Every key, file and secret of a child, with what it holds. */
+export function belongingsOf(profileId) {
+  return [...phone.storage, ...phone.files, ...phone.secrets].filter(([name]) =>
+    name.includes(profileId),
+  );
 }
 
 export async function switchTo(name) {

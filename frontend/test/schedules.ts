@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {addMinutes} from 'date-fns/addMinutes';
 import {set} from 'date-fns/set';
 
-import {launch, openFromMenu, tap, wait} from '@/test/app';
+import {launch, openFromMenu, tap, wait, FRAME_MS} from '@/test/app';
 import {panelNames} from '@/test/board';
 import {aQuickBoard, aSchedule} from '@/test/builders';
 import {timePicker} from '@/test/fakes/dateTimePicker';
@@ -11,8 +11,6 @@ import {phone} from '@/test/fakes/phone';
 import {givenChild, givenPremium} from '@/test/stored';
 import {NOW} from '@/test/time';
 import {timeOf} from '@/utils/weekTimes';
-
-const FRAME_MS = 20;
 
 beforeEach(() => {
   scheduler.isFailing = false;

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {button, launch, restart, tap} from '@/test/app';
+import {button, launch, openFromMenu, restart, tap} from '@/test/app';
 import {
   addPhotos,
   dragPanel,
@@ -26,6 +26,11 @@ test('Empty start', async () => {
     'First, add a picture, step 1 of 2',
     'Then, add a picture, step 2 of 2',
   ]);
+
+  await openFromMenu('History');
+  await tap('Subscribe');
+
+  expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
 });
 
 test('Middle-step limit', async () => {

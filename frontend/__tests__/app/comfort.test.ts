@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {CELEBRATION_MS} from '@/constants/limits';
 import {
+  isOn,
   launch,
   leaveAppFor,
   openFromMenu,
@@ -175,9 +176,7 @@ it('keeps different settings for two children', async () => {
   for (const name of ['Ben', 'Ana']) {
     await switchTo(name);
     await openFromMenu('Settings');
-    speaks[name] = screen.getByRole('switch', {
-      name: 'Say labels aloud',
-    }).props.value;
+    speaks[name] = isOn('Say labels aloud');
     await tap('Back');
   }
 

@@ -3,15 +3,14 @@ import {screen} from '@testing-library/react-native';
 import {button, launch, openFromMenu, restart, tap, type} from '@/test/app';
 import {enterPin, labels, pressLog} from '@/test/board';
 import {anEntry, aPhoto, aQuickBoard} from '@/test/builders';
-import {phone} from '@/test/fakes/phone';
-import {activeChild, deleteChild, editChild, switchTo} from '@/test/profiles';
+import {
+  activeChild,
+  belongingsOf,
+  deleteChild,
+  editChild,
+  switchTo,
+} from '@/test/profiles';
 import {givenChild, givenPremium} from '@/test/stored';
-
-function belongingsOf(profileId) {
-  return [...phone.storage, ...phone.files, ...phone.secrets].filter(([name]) =>
-    name.includes(profileId),
-  );
-}
 
 describe('with two children', () => {
   beforeEach(async () => {

@@ -1,7 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {slots} from '@/services/storage/slots';
-import {answerAlert, openFromMenu, restart, tap, wait} from '@/test/app';
+import {
+  answerAlert,
+  isOn,
+  openFromMenu,
+  restart,
+  tap,
+  toggle,
+} from '@/test/app';
 import {CHILD_ID} from '@/test/builders';
 import {phone} from '@/test/fakes/phone';
 import {
@@ -14,18 +21,6 @@ import {
 import {stored} from '@/test/stored';
 
 const SLOT = slots.schedules(CHILD_ID);
-
-// The testing library does not find Android's switch by its role.
-function ruleSwitch(name) {
-  return screen
-    .getAllByLabelText(name)
-    .find(({props}) => props.accessibilityRole === 'switch');
-}
-
-async function switchRule(name, isOn) {
-  fireEvent(ruleSwitch(name), 'valueChange', isOn);
-  await wait();
-}
 
 it('lists only the active child’s rules, by time of day', async () => {
   givenRules([{time: '19:00'}, {days: [1, 3], time: '07:30'}]);
@@ -64,19 +59,18 @@ it('keeps a rule switched off after a restart', async () => {
   givenRules([{}]);
   await openSchedules();
 
-  await switchRule(/Morning/, false);
+  await toggle(/Morning/);
   await restart();
   await openFromMenu('Schedules');
 
-  const {value, on} = ruleSwitch(/Morning/).props;
-  expect(value ?? on).toBe(false);
+  expect(isOn(/Morning/)).toBe(false);
 });
 
 it('cancels the notifications of a rule that is switched off', async () => {
   givenRules([{days: [1]}, {days: [2]}]);
   await openSchedules();
 
-  await switchRule(/Mon ·/, false);
+  await toggle(/Mon ·/);
 
   expect(pendingWeeklyTimes()).toEqual(['3 7:30']);
 });
@@ -85,7 +79,7 @@ it('loads nothing for a time that passed while the rule was off', async () => {
   givenRules([{time: '09:30', enabled: false}]);
   await openSchedules();
 
-  await switchRule(/Morning/, true);
+  await toggle(/Morning/);
   await tap('Back');
 
   expect(firstLabel()).toBe('Shoes');
@@ -95,7 +89,7 @@ it('stores a change on Retry after its save failed', async () => {
   givenRules([{}]);
   await openSchedules();
   phone.failsToWrite = key => key === SLOT.key;
-  await switchRule(/Morning/, false);
+  await toggle(/Morning/);
 
   phone.failsToWrite = () => false;
   await tap('Retry');

@@ -43,6 +43,7 @@ function freshPhone() {
     alerts: [],
     spoken: [],
     taps: 0,
+    commits: 0,
     chimes: 0,
     awakeHolds: 0,
     isOnline: true,

@@ -29,3 +29,8 @@ export function fakeSystem() {
 }
 
 Linking.addEventListener = subscribeTo(listeners.link);
+
+// On a phone every view has a native tag, and sheets warn when they find none.
+jest
+  .spyOn(require('react-native'), 'findNodeHandle', 'get')
+  .mockReturnValue(view => (view ? 1 : null));
