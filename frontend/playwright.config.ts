@@ -36,11 +36,10 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `npx expo start dev --localhost --port ${PREVIEW_PORT}`,
+      command: `npm run dev -- --localhost --port ${PREVIEW_PORT}`,
       url: `http://localhost:${PREVIEW_PORT}`,
       timeout: 120_000,
       env: {
-        EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_API_URL: BACKEND_URL,
       },

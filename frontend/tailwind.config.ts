@@ -8,7 +8,7 @@ const colors = Object.fromEntries(
 );
 
 export default {
-  content: ['./{app,components,dev}/**/*.tsx'],
+  content: ['./{app,components}/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

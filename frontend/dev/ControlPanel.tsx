@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {Pressable, ScrollView, Text} from 'react-native';
-import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 
 import {PALETTES} from '@/constants/palette';
 import {fakeBilling} from '@/dev/fakeBilling';
@@ -47,6 +51,7 @@ export default function ControlPanel() {
 
   return (
     <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
       style={{flex: 0, flexBasis: 'auto', backgroundColor: PALETTES.dark.scrim}}
     >
       <SafeAreaView edges={['bottom', 'left', 'right']}>
