@@ -1,11 +1,15 @@
+import {useIsFocused} from 'expo-router';
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler} from 'react-native';
 
-/** Takes over Android's Back while mounted. The newest caller wins. */
+/** Takes over Android's Back on its screen. The newest caller wins. */
 export function useBackButton(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
+  const isFocused = useIsFocused();
+
   useEffect(() => {
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -14,5 +18,5 @@ export function useBackButton(onBack: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 }

@@ -4,7 +4,7 @@ import * as Sharing from 'expo-sharing';
 
 import {PAGE_MARGIN_PT} from '@/utils/documents/html';
 
-export type Append = (bytes: Uint8Array<ArrayBuffer>) => void;
+type Append = (bytes: Uint8Array<ArrayBuffer>) => void;
 
 export type Exports = {
   /** `fill` writes the content piece by piece, so none of it need be held. */

@@ -50,12 +50,12 @@ export function createCopier(profileId: string, newId: NewId) {
     return {...owned(original), snapshot: snapshot(original.snapshot)};
   }
 
-  /** The copy has no notifications yet, and loads nothing that was due by now. */
+  /** The copy loads nothing that was due by now. */
   function schedule(original: Schedule, now: Date): Schedule {
     return {
       ...owned(original),
       quickBoardId: freshId(original.quickBoardId),
-      notificationIds: [],
+
       handledAt: now.toISOString(),
     };
   }

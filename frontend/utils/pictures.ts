@@ -31,11 +31,7 @@ export function setLabel(board: Board, panelId: string, label: string): Board {
 }
 
 /** The picture brings its label along, unless the adult typed one. */
-export function placePicture(
-  board: Board,
-  panelId: string,
-  picture: Picture,
-): Board {
+function placePicture(board: Board, panelId: string, picture: Picture): Board {
   const panel = findPanel(board, panelId);
   if (!panel) return board;
 

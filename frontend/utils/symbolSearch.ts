@@ -38,8 +38,8 @@ function toPhrase(text: string): Phrase {
   return {text: words.join(' '), words: telling.length > 0 ? telling : words};
 }
 
-// Built by the first search, so that opening the app does not pay for it.
-function getIndex(): IndexedSymbol[] {
+/** Built on demand, so that opening the app does not pay for it. */
+export function indexSymbols(): IndexedSymbol[] {
   index ??= SYMBOLS.map(symbol => ({
     symbol,
     labels: Object.values(symbol.label).map(toPhrase),
@@ -101,7 +101,7 @@ export function searchSymbols(query: string): PictureSymbol[] {
   const phrase = toPhrase(query);
   if (phrase.words.length === 0) return [];
 
-  const matches = getIndex().map(entry => toMatch(phrase, entry));
+  const matches = indexSymbols().map(entry => toMatch(phrase, entry));
   const mostFound = Math.max(1, ...matches.map(match => match.wordsFound));
   return matches
     .filter(match => match.wordsFound === mostFound)

@@ -30,14 +30,14 @@ function controls() {
 
 function roleAndName(control) {
   const {role, accessibilityRole, accessibilityLabel} = control.props;
+  // Jest's TextInput lacks the real one's role, and its handling of the label.
+  if (control.type === 'TextInput')
+    return {role: 'textbox', name: control.props['aria-label']};
+
   const [text] = within(control).queryAllByText(/\S/);
   return {
-    role:
-      control.type === 'TextInput' ? 'textbox' : (role ?? accessibilityRole),
-    name:
-      accessibilityLabel ??
-      control.props['aria-label'] ??
-      text?.children.join(''),
+    role: role ?? accessibilityRole,
+    name: accessibilityLabel ?? text?.children.join(''),
   };
 }
 

@@ -1,5 +1,5 @@
 import {router, useLocalSearchParams} from 'expo-router';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 
@@ -17,7 +17,7 @@ import type {Picture} from '@/types/board';
 import type {SymbolCategory} from '@/types/symbol';
 import {symbolPicture} from '@/utils/symbolPictures';
 import {symbolsIn} from '@/utils/symbols';
-import {searchSymbols} from '@/utils/symbolSearch';
+import {indexSymbols, searchSymbols} from '@/utils/symbolSearch';
 
 export default function SymbolsScreen() {
   const {t} = useTranslation();
@@ -30,6 +30,11 @@ export default function SymbolsScreen() {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<SymbolCategory>('everyday');
   useBusyWhileOpen();
+
+  // While the keyboard slides in, so that the first keystroke does not wait.
+  useEffect(() => {
+    indexSymbols();
+  }, []);
 
   const isBrowsing = query.trim() === '';
 

@@ -16,7 +16,7 @@ function countRow(icon: IconName, label: string, count: number) {
     <View
       accessible
       aria-label={`${label}: ${count}`}
-      className="min-h-11 flex-row items-center gap-3.5 border-b border-hairline"
+      className="min-h-11 flex-row items-center gap-3.5 border-b border-divider"
     >
       <Icon name={icon} size={20} />
       <RowText label={label} />
@@ -37,7 +37,7 @@ export default function BackupSummary({backup}: Props) {
 
   return (
     <View className="gap-2 pt-2">
-      <View className="rounded-panel border border-hairline bg-panel p-4">
+      <View className="rounded-panel border border-divider bg-panel p-4">
         <View className="flex-row items-center gap-3.5 pb-2">
           <Avatar profile={child} size={48} />
           <View className="flex-1">

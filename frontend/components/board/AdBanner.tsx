@@ -11,7 +11,7 @@ export default function AdBanner() {
   if (!Banner || isPremium || hasFailed) return null;
 
   return (
-    <View className="border-t border-hairline">
+    <View className="border-t border-divider">
       <Banner onFail={() => setHasFailed(true)} />
     </View>
   );

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import Icon from '@/components/common/Icon';
 
 export default function AllDone() {
@@ -9,13 +10,9 @@ export default function AllDone() {
   return (
     <View className="mx-3 mb-3 flex-row items-center justify-center gap-2 rounded-panel bg-completed p-3">
       <Icon name="checkmark-done" size={26} color="on-action" />
-      <Text
-        role="alert"
-        aria-live="polite"
-        className="shrink text-heading font-extrabold text-on-action"
-      >
+      <AnnouncedText className="shrink text-heading font-extrabold text-on-action">
         {t('board.allDone')}
-      </Text>
+      </AnnouncedText>
     </View>
   );
 }

@@ -9,9 +9,9 @@ import BottomToolbar from '@/components/board/BottomToolbar';
 import PanelArea from '@/components/board/PanelArea';
 import TopToolbar from '@/components/board/TopToolbar';
 import Covered from '@/components/common/Covered';
+import KeepAwake from '@/components/common/KeepAwake';
 import Toast from '@/components/common/Toast';
 import UnsavedNotice from '@/components/common/UnsavedNotice';
-import KeepAwake from '@/components/lock/KeepAwake';
 import LockBar from '@/components/lock/LockBar';
 import Celebration from '@/components/timer/Celebration';
 import Tutorial from '@/components/tutorial/Tutorial';
@@ -54,6 +54,8 @@ export default function BoardScreen() {
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
+          // On Android, gestures reach through the tutorial's drawing.
+          pointerEvents: tutorialDone ? 'auto' : 'none',
         }}
       >
         {isLocked ? <LockBar /> : <TopToolbar />}

@@ -33,7 +33,7 @@ export default function CropSheet({panel, onClose}: Props) {
     <Sheet title={t('crop.title')} onClose={onClose}>
       <View className="items-center gap-3 pb-4">
         <StepPicture step={panel} side={220} />
-        <View className="flex-row rounded-full border border-hairline bg-tint px-2">
+        <View className="flex-row rounded-full border border-divider bg-tint px-2">
           <IconButton
             icon="remove"
             label={t('crop.zoomOut')}

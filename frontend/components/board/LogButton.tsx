@@ -50,10 +50,11 @@ export default function LogButton() {
         role="button"
         accessibilityHint={t('board.logHint')}
         accessibilityActions={[
-          {name: 'activate'},
+          {name: 'activate', label: t('board.log')},
           {name: 'needsMoreTime', label: t('board.logMoreTime')},
         ]}
         onAccessibilityAction={handleAction}
+        onAccessibilityTap={() => log('completed')}
         className="min-h-[52px] min-w-[120px] flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full bg-action px-4"
       >
         <Animated.View

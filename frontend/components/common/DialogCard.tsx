@@ -19,7 +19,7 @@ export default function DialogCard({title, children}: Props) {
           >
             <View
               role="dialog"
-              className="w-full max-w-dialog gap-3 rounded-sheet border border-hairline bg-page p-5"
+              className="w-full max-w-dialog gap-3 rounded-sheet border border-divider bg-page p-5"
             >
               <Text
                 role="heading"

@@ -14,7 +14,7 @@ type Props = {
 export default function EmptyState({icon, title, message, children}: Props) {
   return (
     <View className="w-full max-w-dialog grow items-center justify-center gap-2 self-center px-6 py-8">
-      <View className="mb-2 h-20 w-20 items-center justify-center rounded-full border border-hairline bg-panel">
+      <View className="mb-2 h-20 w-20 items-center justify-center rounded-full border border-divider bg-panel">
         <Icon name={icon} size={36} color="accent" />
       </View>
       <Text

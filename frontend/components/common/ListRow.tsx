@@ -30,7 +30,7 @@ export default function ListRow({
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3.5 border-b border-hairline py-2.5 active:opacity-60"
+      className="min-h-14 flex-row items-center gap-3.5 border-b border-divider py-2.5 active:opacity-60"
     >
       <View>
         <Icon name={icon} color={isDestructive ? 'danger' : 'ink'} />

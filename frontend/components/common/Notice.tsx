@@ -1,5 +1,6 @@
 import {Pressable, Text, View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import Icon, {type IconName} from '@/components/common/Icon';
 
 type Props = {
@@ -11,15 +12,11 @@ type Props = {
 /** Something that the adult should know, with at most one thing to do about it. */
 export default function Notice({icon, message, action}: Props) {
   return (
-    <View className="min-h-12 flex-row items-center gap-3 rounded-card border border-hairline bg-panel px-3.5">
+    <View className="min-h-12 flex-row items-center gap-3 rounded-card border border-divider bg-panel px-3.5">
       <Icon name={icon} size={20} color="accent" />
-      <Text
-        role="alert"
-        aria-live="polite"
-        className="flex-1 py-2.5 text-support text-ink"
-      >
+      <AnnouncedText className="flex-1 py-2.5 text-support text-ink">
         {message}
-      </Text>
+      </AnnouncedText>
       {action && (
         <Pressable
           role="button"

@@ -9,7 +9,7 @@ export default function OnOffSwitch({label, isOn, onChange}: Props) {
 
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       hitSlop={12}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Text, View} from 'react-native';
 
 import DialogCard from '@/components/common/DialogCard';
+import KeepAwake from '@/components/common/KeepAwake';
 import Spinner from '@/components/common/Spinner';
 import {useBackButton} from '@/hooks/useBackButton';
 import {useBusyStore} from '@/store/busyStore';
@@ -26,7 +27,7 @@ export default function ProgressCover() {
           aria-valuenow={done}
           className="gap-2"
         >
-          <View className="h-2 overflow-hidden rounded-full bg-hairline">
+          <View className="h-2 overflow-hidden rounded-full bg-divider">
             <View
               className="h-2 bg-accent"
               style={{width: `${(100 * done) / total}%`}}
@@ -39,6 +40,7 @@ export default function ProgressCover() {
       ) : (
         <Spinner />
       )}
+      <KeepAwake />
     </DialogCard>
   );
 }

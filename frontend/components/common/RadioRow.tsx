@@ -25,7 +25,7 @@ export default function RadioRow({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3.5 border-b border-hairline py-2.5 active:opacity-60"
+      className="min-h-14 flex-row items-center gap-3.5 border-b border-divider py-2.5 active:opacity-60"
     >
       <Icon
         name={isSelected ? 'radio-button-on' : 'radio-button-off'}

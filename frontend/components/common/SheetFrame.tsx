@@ -51,7 +51,7 @@ function Background({style}: BottomSheetBackgroundProps) {
   return (
     <View
       style={style}
-      className="rounded-t-sheet border border-b-0 border-hairline bg-page"
+      className="rounded-t-sheet border border-b-0 border-divider bg-page"
     />
   );
 }

@@ -10,7 +10,7 @@ export default function Spinner() {
   return (
     <View className="grow items-center justify-center p-4">
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={palette.accent}
       />

@@ -24,7 +24,7 @@ export default function SwitchRow({
   onChange,
 }: Props) {
   return (
-    <View className="min-h-14 flex-row items-center gap-3.5 border-b border-hairline py-2.5">
+    <View className="min-h-14 flex-row items-center gap-3.5 border-b border-divider py-2.5">
       <View>
         <Icon name={icon} />
         {needsPremium && <PremiumMark />}

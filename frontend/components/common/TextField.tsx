@@ -1,5 +1,6 @@
 import {Text, TextInput, type TextInputProps, View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import {usePalette} from '@/hooks/usePalette';
 
 type Props = TextInputProps & {label: string; value: string; error?: string};
@@ -27,9 +28,9 @@ export default function TextField({label, error, ...input}: Props) {
         {...input}
       />
       {error !== undefined && (
-        <Text role="alert" className="text-support text-danger">
+        <AnnouncedText className="text-support text-danger">
           {error}
-        </Text>
+        </AnnouncedText>
       )}
     </View>
   );

@@ -21,7 +21,7 @@ export default function TileButton({
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-card border border-hairline bg-tint py-2 active:opacity-60"
+      className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-card border border-divider bg-tint py-2 active:opacity-60"
     >
       <View>
         <Icon name={icon} size={24} />

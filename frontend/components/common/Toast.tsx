@@ -1,7 +1,8 @@
 import {useIsFocused} from 'expo-router';
 import {useEffect} from 'react';
-import {AccessibilityInfo, Pressable, Text, View} from 'react-native';
+import {Pressable, Text, View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import {TOAST_MS} from '@/constants/limits';
 import {type ToastAction, useToastStore} from '@/store/toastStore';
 
@@ -13,7 +14,7 @@ export default function Toast() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+
     const timeout = setTimeout(dismiss, TOAST_MS);
     return () => clearTimeout(timeout);
   }, [toast, dismiss]);
@@ -27,12 +28,9 @@ export default function Toast() {
 
   return (
     <View className="absolute bottom-3 w-[92%] max-w-dialog flex-row flex-wrap items-center justify-end self-center rounded-card bg-ink pl-4 pr-1.5">
-      <Text
-        role="alert"
-        className="shrink grow py-3.5 pr-2.5 text-support font-semibold text-page"
-      >
+      <AnnouncedText className="shrink grow py-3.5 pr-2.5 text-support font-semibold text-page">
         {toast.message}
-      </Text>
+      </AnnouncedText>
       <View className="max-w-full flex-row flex-wrap justify-end">
         {toast.actions.map(action => (
           <Pressable

@@ -59,7 +59,7 @@ export default function EntryEditor({entry}: Props) {
         onContentSizeChange={keepNoteInView}
       >
         <SectionTitle title={formats.day(dateOfDay(entry.filedOn))} />
-        <View className="rounded-card border border-hairline bg-panel px-3.5 py-2.5">
+        <View className="rounded-card border border-divider bg-panel px-3.5 py-2.5">
           <EntrySummary entry={draft} />
         </View>
         <SectionTitle title={t('entry.outcome')} />

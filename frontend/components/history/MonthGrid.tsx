@@ -85,7 +85,7 @@ export default function MonthGrid({byDay, today, chosenDay, onChoose}: Props) {
         ))}
       </View>
       {weeks.map((week, index) => (
-        <View key={index} className="flex-row border-t border-hairline">
+        <View key={index} className="flex-row border-t border-divider">
           {week.map(cellOf)}
         </View>
       ))}

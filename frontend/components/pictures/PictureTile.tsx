@@ -24,7 +24,7 @@ export default function PictureTile({picture, width, onChoose}: Props) {
       className="items-center gap-1 pb-2 active:opacity-60"
       style={{width}}
     >
-      <View className="overflow-hidden rounded-card border border-hairline bg-picture">
+      <View className="overflow-hidden rounded-card border border-divider bg-picture">
         <StepPicture step={{...picture, ...NO_CROP}} side={width - SPACING} />
       </View>
       <Text className="max-w-full text-center text-caption text-ink">

@@ -33,7 +33,7 @@ export default function ReadyRoutines({onLoaded}: Props) {
           role="button"
           aria-label={t('pictures.routine', {name: routine.name[language]})}
           onPress={() => handleChoose(routine)}
-          className="mx-1 gap-1.5 rounded-card border border-hairline bg-panel px-3 py-2.5 active:opacity-60"
+          className="mx-1 gap-1.5 rounded-card border border-divider bg-panel px-3 py-2.5 active:opacity-60"
         >
           <Thumbnails steps={readyRoutineSteps(routine, language)} side={32} />
           <Text className="text-support font-bold text-ink">

@@ -15,7 +15,7 @@ export default function Shelf({title, children}: Props) {
       <ScrollView
         horizontal
         role="list"
-        aria-label={title}
+        accessibilityLabel={title}
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="px-4"
       >

@@ -30,7 +30,7 @@ export default function StockPhotoGrid({photos, hasSearched, onChoose}: Props) {
           onPress={() => onChoose(item)}
           className="w-1/3 gap-1 p-1 pb-2 active:opacity-60"
         >
-          <View className="aspect-square overflow-hidden rounded-card bg-hairline">
+          <View className="aspect-square overflow-hidden rounded-card bg-divider">
             {/* The provider's links are for showing results, not for keeping. */}
             <Image
               source={{uri: item.thumbUrl}}

@@ -16,7 +16,7 @@ export default function Benefits() {
   const {t} = useTranslation();
 
   return (
-    <View className="gap-2.5 rounded-card border border-hairline bg-tint p-4">
+    <View className="gap-2.5 rounded-card border border-divider bg-tint p-4">
       {BENEFITS.map(([benefit, icon]) => (
         <View key={benefit} className="flex-row items-center gap-3">
           <Icon name={icon} size={18} color="accent" />

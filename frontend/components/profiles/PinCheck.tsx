@@ -7,6 +7,7 @@ import PillButton from '@/components/common/PillButton';
 import ForgotPin from '@/components/profiles/ForgotPin';
 import PinPad from '@/components/profiles/PinPad';
 import PinPage from '@/components/profiles/PinPage';
+import {MAX_WRONG_PINS} from '@/constants/limits';
 import {useClock} from '@/hooks/useClock';
 import {usePinCheck} from '@/hooks/usePinCheck';
 import type {Profile} from '@/types/profile';
@@ -31,7 +32,8 @@ export default function PinCheck({profile, onPass, onCancel, children}: Props) {
   function describeProblem() {
     if (isUnreadable) return t('pin.unreadable');
     if (seconds > 0) return t('pin.blocked', {seconds});
-    return attempts.wrongCount > 0 ? t('pin.wrong') : undefined;
+    if (attempts.wrongCount === 0) return undefined;
+    return t('pin.wrong', {count: MAX_WRONG_PINS - attempts.wrongCount});
   }
   const problem = describeProblem();
 
@@ -52,6 +54,7 @@ export default function PinCheck({profile, onPass, onCancel, children}: Props) {
           profile={profile}
           title={t('pin.enterTitle', {name: profile.name})}
           message={problem ?? t('pin.enterMessage')}
+          spokenMessage={seconds > 0 ? t('pin.blockedSpoken') : undefined}
           isProblem={problem !== undefined}
           onCancel={onCancel}
         >

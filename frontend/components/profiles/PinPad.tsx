@@ -43,7 +43,7 @@ export default function PinPad({disabled, onEnter}: Props) {
             role="button"
             disabled={disabled}
             onPress={() => handleDigit(digit)}
-            className={`h-[68px] w-[68px] items-center justify-center rounded-full border border-hairline bg-panel active:bg-tint ${disabled ? 'opacity-40' : ''}`}
+            className={`h-[68px] w-[68px] items-center justify-center rounded-full border border-divider bg-panel active:bg-tint ${disabled ? 'opacity-40' : ''}`}
           >
             <Text
               maxFontSizeMultiplier={1.5}

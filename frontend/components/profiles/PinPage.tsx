@@ -5,12 +5,15 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 
 import IconButton from '@/components/common/IconButton';
 import Avatar from '@/components/profiles/Avatar';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {Profile} from '@/types/profile';
 
 type Props = {
   profile: Profile;
   title: string;
   message: string;
+  /** For a message that changes every second. */
+  spokenMessage?: string;
   isProblem: boolean;
   onCancel?: () => void;
   children: ReactNode;
@@ -20,11 +23,13 @@ export default function PinPage({
   profile,
   title,
   message,
+  spokenMessage = message,
   isProblem,
   onCancel,
   children,
 }: Props) {
   const {t} = useTranslation();
+  useAnnouncement(spokenMessage);
 
   return (
     <SafeAreaView className="absolute inset-0 bg-page">

@@ -24,7 +24,7 @@ export default function ProfileRow({
   const {t} = useTranslation();
 
   return (
-    <View className="flex-row items-center border-b border-hairline">
+    <View className="flex-row items-center border-b border-divider">
       <Pressable
         role="button"
         aria-label={profile.name}

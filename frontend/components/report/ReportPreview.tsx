@@ -15,7 +15,7 @@ import type {Report} from '@/utils/report';
 type Props = {report: Report; wording: Wording};
 
 const PREVIEWED_ROUTINES = 4;
-const ROW = 'flex-row items-center gap-3 border-t border-hairline py-2';
+const ROW = 'flex-row items-center gap-3 border-t border-divider py-2';
 
 function Contents({report, wording}: Props) {
   const {t} = wording;
@@ -58,7 +58,7 @@ export default function ReportPreview({report, wording}: Props) {
   const {name} = useActiveProfile();
 
   return (
-    <View className="rounded-card border border-hairline bg-panel p-4">
+    <View className="rounded-card border border-divider bg-panel p-4">
       <Text className="text-heading font-extrabold text-ink">{name}</Text>
       <Text className="pb-3 text-support text-soft">
         {datesText(report, wording.formats)}

@@ -48,7 +48,7 @@ export default function SwipeToDelete({
     <GestureDetector gesture={swipe}>
       <View
         collapsable={false}
-        className="justify-center overflow-hidden rounded-card bg-hairline"
+        className="justify-center overflow-hidden rounded-card bg-divider"
       >
         <View className="absolute right-3">
           <Icon name="trash-outline" size={24} color="danger" />

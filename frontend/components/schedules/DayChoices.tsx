@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import Chip from '@/components/common/Chip';
 import {useScheduleWords} from '@/hooks/useScheduleWords';
 import {toggleDay} from '@/utils/schedules';
@@ -27,13 +28,9 @@ export default function DayChoices({days, onChange}: Props) {
         ))}
       </View>
       {days.length === 0 && (
-        <Text
-          role="alert"
-          aria-live="polite"
-          className="pt-1 text-support text-danger"
-        >
+        <AnnouncedText className="pt-1 text-support text-danger">
           {t('schedules.daysRequired')}
-        </Text>
+        </AnnouncedText>
       )}
     </>
   );

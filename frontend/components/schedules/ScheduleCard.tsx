@@ -33,7 +33,7 @@ export default function ScheduleCard({
   });
 
   return (
-    <View className="mt-2.5 rounded-card border border-hairline bg-panel">
+    <View className="mt-2.5 rounded-card border border-divider bg-panel">
       <Pressable
         role="button"
         aria-label={summary}
@@ -46,7 +46,7 @@ export default function ScheduleCard({
           {timeText(schedule.time)}
         </Text>
         <DayChips days={schedule.days} isOn={schedule.enabled} />
-        <View className="flex-row items-center gap-2.5 border-t border-hairline pt-3">
+        <View className="flex-row items-center gap-2.5 border-t border-divider pt-3">
           <Icon name="arrow-forward" size={18} color="accent" />
           <View className="flex-1 gap-0.5">
             <Text className="text-body font-bold text-ink">

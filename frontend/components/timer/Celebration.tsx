@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
+import AnnouncedText from '@/components/common/AnnouncedText';
 import Confetti from '@/components/timer/Confetti';
 import SmilingStar from '@/components/timer/SmilingStar';
 import {LIFT_SHADOW} from '@/constants/palette';
@@ -17,17 +18,13 @@ export default function Celebration() {
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden">
       <View
-        className="items-center gap-2 rounded-sheet border border-hairline bg-panel px-8 py-6"
+        className="items-center gap-2 rounded-sheet border border-divider bg-panel px-8 py-6"
         style={{boxShadow: LIFT_SHADOW}}
       >
         <SmilingStar />
-        <Text
-          role="alert"
-          aria-live="polite"
-          className="text-center text-large font-extrabold text-ink"
-        >
+        <AnnouncedText className="text-center text-large font-extrabold text-ink">
           {t('timer.timeIsUp')}
-        </Text>
+        </AnnouncedText>
       </View>
       {style === 'confetti' && !isMotionReduced && <Confetti />}
     </View>

@@ -13,7 +13,7 @@ export default function MinutesSlider({minutes, onChange}: Props) {
   const palette = usePalette();
 
   return (
-    <View className="rounded-card border border-hairline bg-panel px-1 pt-3">
+    <View className="rounded-card border border-divider bg-panel px-1 pt-3">
       <Text className="text-center text-large font-extrabold text-ink">
         {t('timer.minutes', {minutes})}
       </Text>
@@ -26,7 +26,7 @@ export default function MinutesSlider({minutes, onChange}: Props) {
         />
         <Slider
           role="slider"
-          aria-label={t('timer.slider')}
+          accessibilityLabel={t('timer.slider')}
           style={{flex: 1, height: 48}}
           step={1}
           minimumValue={MIN_TIMER_MINUTES}

@@ -25,7 +25,7 @@ export default function PanelCountdown({timer, plan}: Props) {
 
   return (
     <View
-      className="pointer-events-none absolute -mt-4 self-center rounded-full border border-hairline bg-panel px-2"
+      className="pointer-events-none absolute -mt-4 self-center rounded-full border border-divider bg-panel px-2"
       style={{top: plan.headroom + plan.pictureSide}}
     >
       <TimeLeft timer={timer} size={14} />

@@ -9,7 +9,7 @@ export default function SavedMinutes({minutes}: Props) {
   const {t} = useTranslation();
 
   return (
-    <View className="pointer-events-none absolute -bottom-1 -left-1 flex-row items-center gap-0.5 rounded-full border border-hairline bg-panel px-1.5 py-0.5">
+    <View className="pointer-events-none absolute -bottom-1 -left-1 flex-row items-center gap-0.5 rounded-full border border-divider bg-panel px-1.5 py-0.5">
       <Icon name="timer-outline" size={13} color="soft" />
       <Text
         maxFontSizeMultiplier={1.2}

@@ -7,6 +7,7 @@ import IconButton from '@/components/common/IconButton';
 import PillButton from '@/components/common/PillButton';
 import Spotlight from '@/components/tutorial/Spotlight';
 import {tutorialTargets} from '@/components/tutorial/targets';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBackButton} from '@/hooks/useBackButton';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 
@@ -29,10 +30,11 @@ export default function Tutorial() {
   const finish = () => changeSettings({tutorialDone: true});
   const goBack = () => setIndex(index - 1);
   useBackButton(index > 0 ? goBack : finish);
+  useAnnouncement(t(`tutorial.${topic}Text`));
 
   return (
     <Spotlight target={tutorialTargets[target]}>
-      <View accessible aria-live="polite" className="gap-2">
+      <View accessible className="gap-2">
         <View className="flex-row items-center gap-3">
           <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
             <Icon name={icon} size={24} color="accent" />

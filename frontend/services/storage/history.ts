@@ -67,6 +67,13 @@ export function removeLogEntry(entry: LogEntry): Promise<void> {
   );
 }
 
+export async function listLoggedDays(profileId: string): Promise<string[]> {
+  return (await listKeys())
+    .filter(key => ownerOfKey(key) === profileId)
+    .flatMap(key => dayOfLogKey(key) ?? [])
+    .sort();
+}
+
 /** One child's entries of the last `days` days, oldest first. */
 export async function readHistory(
   profileId: string,
@@ -74,11 +81,9 @@ export async function readHistory(
   days = HISTORY_DAYS,
 ): Promise<LogEntry[]> {
   const firstDay = firstDayOfWindow(now, days);
-  const storedDays = (await listKeys())
-    .filter(key => ownerOfKey(key) === profileId)
-    .flatMap(key => dayOfLogKey(key) ?? [])
-    .filter(day => day >= firstDay)
-    .sort();
+  const storedDays = (await listLoggedDays(profileId)).filter(
+    day => day >= firstDay,
+  );
   const entries = await inTurn(() =>
     Promise.all(storedDays.map(day => readDay(profileId, day))),
   );

@@ -1,20 +1,13 @@
 import type {Services} from '@/services/services';
 import {readChild} from '@/services/storage/child';
-import {readDay} from '@/services/storage/history';
-import {dayOfLogKey, ownerOfKey, slots} from '@/services/storage/slots';
-import {listKeys, readValue} from '@/services/storage/values';
+import {listLoggedDays, readDay} from '@/services/storage/history';
+import {slots} from '@/services/storage/slots';
+import {readValue} from '@/services/storage/values';
 import {packAndShare, type Packer} from '@/services/transfer/pack';
 import type {Profile} from '@/types/profile';
 import type {Advance, Backup} from '@/types/transfer';
 import {dayOf} from '@/utils/days';
 import {dayEntryName} from '@/utils/transfer';
-
-async function listLoggedDays(profileId: string): Promise<string[]> {
-  return (await listKeys())
-    .filter(key => ownerOfKey(key) === profileId)
-    .flatMap(key => dayOfLogKey(key) ?? [])
-    .sort();
-}
 
 /** A photo whose file is gone is counted, and does not cost the adult the rest. */
 export async function shareBackup(

@@ -16,7 +16,7 @@ const STYLES = `
   h2 { margin: 22px 0 6px; font-size: 15px; font-weight: 800; break-after: avoid; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr, section { break-inside: avoid; }
-  th, td { padding: 5px 0; border-bottom: 1px solid ${INKS.hairline}; text-align: left; vertical-align: top; }
+  th, td { padding: 5px 0; border-bottom: 1px solid ${INKS.divider}; text-align: left; vertical-align: top; }
   th, small { font-size: 11px; color: ${INKS.soft}; }
   .kind { color: ${INKS.accent}; font-weight: 700; letter-spacing: 1px; text-transform: uppercase; }
   .figures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 10px; margin: 16px 0 8px; }
