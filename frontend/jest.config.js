@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // A zone with clock changes, west of UTC, so that date mistakes show.
 process.env.TZ = 'America/New_York';
 
@@ -40,6 +42,7 @@ function phoneProject(platform) {
 module.exports = {
   // With a cold cache, the first test also compiles React Native.
   testTimeout: 240_000,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -29,15 +29,16 @@ function controls() {
 }
 
 function roleAndName(control) {
-  const {role, accessibilityRole, accessibilityLabel} = control.props;
-  // Jest's TextInput lacks the real one's role, and its handling of the label.
-  if (control.type === 'TextInput')
-    return {role: 'textbox', name: control.props['aria-label']};
-
+  const {type, props} = control;
   const [text] = within(control).queryAllByText(/\S/);
+  // On a phone, only these turn `aria-label` into a spoken name.
+  const ariaLabel = ['View', 'TextInput'].includes(type) && props['aria-label'];
   return {
-    role: role ?? accessibilityRole,
-    name: accessibilityLabel ?? text?.children.join(''),
+    role:
+      type === 'TextInput'
+        ? 'textbox'
+        : (props.role ?? props.accessibilityRole),
+    name: props.accessibilityLabel || ariaLabel || text?.children.join(''),
   };
 }
 
