@@ -10,10 +10,11 @@ export const MAX_LOGS_PER_DAY = 400;
 export const PIN_LENGTH = 4;
 export const MAX_WRONG_PINS = 5;
 export const PIN_BLOCK_MS = 60_000;
+export const PIN_PAD_IDLE_MS = 90_000;
 
 export const LOG_HOLD_MS = 600;
 export const LOG_REPEAT_MS = 300;
-export const CHECK_REPEAT_MS = 700;
+export const DOUBLE_TAP_MS = 700;
 export const SWAP_HOLD_MS = 250;
 export const UNLOCK_HOLD_MS = 3000;
 export const CELEBRATION_MS = 3500;

@@ -1,7 +1,7 @@
 // Every route but the Board is listed here. An unlisted one would open while locked.
 
 /** These show no child's data, so they open before a PIN is entered. */
-export const STORE_ROUTES = ['paywall', 'terms', 'privacy'];
+export const PAYWALL_ROUTES = ['paywall', 'terms', 'privacy'];
 
 export const FREE_ROUTES = [
   'camera',

@@ -85,12 +85,13 @@ test.describe('a panel held by its handle', () => {
   test.beforeEach(async ({page}) => {
     await chooseInSheet(page, 0, 'Shoes');
     await chooseInSheet(page, 1, 'Park');
+    const target = await centerOf(page.getByTestId('card-1'));
     finger = await touchDown(
       page,
       await centerOf(page.getByTestId('handle-0')),
     );
     await expect(page.getByTestId('card-0')).toHaveCSS('z-index', '1');
-    await finger.moveTo(await centerOf(page.getByTestId('card-1')));
+    await finger.moveTo(target);
   });
 
   test('lights the panel under it', async ({page}) => {

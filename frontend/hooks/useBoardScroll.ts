@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useReduceMotion} from '@/hooks/useReduceMotion';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 import type {Panel} from '@/types/board';
@@ -12,7 +13,7 @@ import {hasPicture} from '@/utils/pictures';
 export function useBoardScroll(panels: Panel[], plan: BoardPlan) {
   const current = useCurrentPanel();
   const isMotionReduced = useReduceMotion();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const tutorialDone = useAppSettingsStore(
     state => state.settings.tutorialDone,
   );

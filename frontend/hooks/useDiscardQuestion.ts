@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '@/hooks/useServices';
+import {useConfirm} from '@/hooks/useConfirm';
 
 /** Asks before typed text is thrown away. True if the adult agrees. */
 export function useDiscardQuestion(): () => Promise<boolean> {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirm = useConfirm();
 
   return () =>
-    dialogs.confirm({
+    confirm({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       confirmLabel: t('common.discard'),

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {endPremium} from '@/hooks/actions/premium';
 import {useAttempt} from '@/hooks/useAttempt';
 import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useIsPremium} from '@/hooks/usePremium';
 import {useServices} from '@/hooks/useServices';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
@@ -17,7 +18,7 @@ export function useEntitlementWatch(): void {
   const attempt = useAttempt();
   const isForeground = useIsForeground();
   const isPremium = useIsPremium();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const changeSettings = useAppSettingsStore(state => state.change);
   const isBusy = useBusyStore(state => state.holds > 0);
   const entitlement = usePurchaseStore(state => state.entitlement);
@@ -40,12 +41,16 @@ export function useEntitlementWatch(): void {
 
   useEffect(() => {
     if (!hasLapsed || !mayInterrupt) return;
-    void attempt(async () => {
+    async function applyLapse() {
       await endPremium();
       dialogs.tell({
         title: t('premium.lapsedTitle'),
         message: t('premium.lapsedMessage'),
       });
-    });
+    }
+
+    // What the adult has just confirmed goes first.
+    const timeout = setTimeout(() => attempt(applyLapse));
+    return () => clearTimeout(timeout);
   }, [hasLapsed, mayInterrupt, attempt, dialogs, t]);
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useAttempt} from '@/hooks/useAttempt';
 import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
+import {useConfirmDeletion} from '@/hooks/useConfirm';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
-import {useServices} from '@/hooks/useServices';
 import {removeLogEntry, replaceLogEntry} from '@/services/storage/history';
 import {useToastStore} from '@/store/toastStore';
 import {MAX_NOTE_LENGTH} from '@/types/bounds';
@@ -15,7 +15,7 @@ type Details = Pick<LogEntry, 'outcome' | 'help' | 'note'>;
 /** An entry being corrected. Leaving with unsaved changes asks first. */
 export function useEntryDraft(entry: LogEntry) {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const attempt = useAttempt();
   const showToast = useToastStore(state => state.show);
   const [draft, setDraft] = useState(entry);
@@ -43,11 +43,9 @@ export function useEntryDraft(entry: LogEntry) {
   }
 
   async function remove() {
-    const isSure = await dialogs.confirm({
+    const isSure = await confirmDeletion({
       title: t('entry.deleteTitle'),
       message: t('entry.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isSure && (await attempt(() => removeLogEntry(entry)))) {
       showToast(t('entry.deleted'));

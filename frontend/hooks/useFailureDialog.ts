@@ -1,13 +1,13 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useServices} from '@/hooks/useServices';
 import type {Notice} from '@/services/dialogs';
-import {useAppSettingsStore} from '@/store/appSettingsStore';
 
 /** Tells of a failure in the background once, when the Board is not locked. */
 export function useFailureDialog(hasFailed: boolean, notice: Notice): void {
   const {dialogs} = useServices();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const wasTold = useRef(false);
   const tell = useEffectEvent(() => dialogs.tell(notice));
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useActiveProfile} from '@/hooks/useActiveProfile';
+import {useConfirm} from '@/hooks/useConfirm';
 import {useServices} from '@/hooks/useServices';
 import {holdHaptic} from '@/services/haptics';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
@@ -10,6 +11,7 @@ import {useToastStore} from '@/store/toastStore';
 export function useLock() {
   const {t} = useTranslation();
   const {dialogs} = useServices();
+  const confirm = useConfirm();
   const profile = useActiveProfile();
   const lockExplained = useAppSettingsStore(
     state => state.settings.lockExplained,
@@ -21,14 +23,23 @@ export function useLock() {
   async function lock() {
     const isUnderstood =
       lockExplained ||
-      (await dialogs.confirm({
+      (await confirm({
         title: t('lock.explainTitle'),
         message: t('lock.explainMessage'),
         confirmLabel: t('lock.lockNow'),
       }));
     if (!isUnderstood) return;
     dismissToast();
-    changeSettings({isLocked: true, lockExplained: true});
+    const isStored = await changeSettings({
+      isLocked: true,
+      lockExplained: true,
+    });
+    if (!isStored) {
+      dialogs.tell({
+        title: t('lock.unsavedTitle'),
+        message: t('lock.unsavedMessage'),
+      });
+    }
   }
 
   async function unlock() {

@@ -7,8 +7,6 @@ import {useServices} from '@/hooks/useServices';
 import type {Product, ProductId} from '@/services/billing';
 import {usePurchaseStore} from '@/store/purchaseStore';
 
-export type PendingRequest = 'purchase' | 'restore' | null;
-
 type Problem =
   'purchaseFailed' | 'unconfirmed' | 'restoreFailed' | 'nothingToRestore';
 
@@ -32,7 +30,8 @@ export function usePurchase() {
   const {t} = useTranslation();
   const {billing, dialogs} = useServices();
   const refresh = usePurchaseStore(state => state.refresh);
-  const [pending, setPending] = useState<PendingRequest>(null);
+  const pending = usePurchaseStore(state => state.pending);
+  const setPending = usePurchaseStore(state => state.setPending);
 
   function tell(problem: Problem) {
     dialogs.tell({title: t('premium.title'), message: t(`premium.${problem}`)});

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {deletePhoto} from '@/hooks/actions/photos';
 import {useAttempt} from '@/hooks/useAttempt';
+import {useConfirmDeletion} from '@/hooks/useConfirm';
 import {useServices} from '@/hooks/useServices';
 import {useBoardStore} from '@/store/boardStore';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
@@ -11,6 +12,7 @@ import {usesPhoto} from '@/utils/snapshot';
 export function usePhotoDeletion(): (photo: PhotoAsset) => Promise<void> {
   const {t} = useTranslation();
   const {dialogs, photoFiles} = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const attempt = useAttempt();
 
   function reasonToKeep(photoId: string): string | undefined {
@@ -30,11 +32,9 @@ export function usePhotoDeletion(): (photo: PhotoAsset) => Promise<void> {
         message: reason,
       });
 
-    const isSure = await dialogs.confirm({
+    const isSure = await confirmDeletion({
       title: t('savedPhotos.deleteTitle'),
       message: t('savedPhotos.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isSure) await attempt(() => deletePhoto(photoFiles, photo));
   };

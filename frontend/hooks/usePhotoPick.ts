@@ -19,19 +19,19 @@ import {roomForPictures} from '@/utils/pictures';
 export function usePhotoPick(panelId: string) {
   const attempt = useAttempt();
   const importPick = usePickImport();
-  const hold = useBusyStore(state => state.hold);
+  const whileBusy = useBusyStore(state => state.whileBusy);
 
   async function pick(
     source: PendingPick['source'],
     launch: () => Promise<IncomingImage[]>,
   ) {
     const {profileId} = useBoardStore.getState().board;
-    const release = hold();
-    await attempt(async () => {
-      await writeValue(slots.pendingPick(profileId), {panelId, source});
-      await importPick({panelId, source}, await launch());
-    });
-    release();
+    await whileBusy(() =>
+      attempt(async () => {
+        await writeValue(slots.pendingPick(profileId), {panelId, source});
+        await importPick({panelId, source}, await launch());
+      }),
+    );
   }
 
   function fromCamera() {
@@ -66,7 +66,6 @@ export function usePickRecovery(): void {
   );
 
   useEffect(() => {
-    const release = useBusyStore.getState().hold();
-    void recover().then(release);
+    void useBusyStore.getState().whileBusy(() => recover());
   }, []);
 }

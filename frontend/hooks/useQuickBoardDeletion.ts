@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {deleteQuickBoard, readSchedulesOf} from '@/hooks/actions/schedules';
 import {useAttempt} from '@/hooks/useAttempt';
+import {useConfirmDeletion} from '@/hooks/useConfirm';
 import {useScheduleWords} from '@/hooks/useScheduleWords';
-import {useServices} from '@/hooks/useServices';
 import type {QuickBoard, Schedule} from '@/types/routine';
 import {inTimeOrder} from '@/utils/schedules';
 
@@ -12,7 +12,7 @@ export function useQuickBoardDeletion(): (
   quickBoard: QuickBoard,
 ) => Promise<void> {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const {whenText} = useScheduleWords();
   const attempt = useAttempt();
 
@@ -29,11 +29,9 @@ export function useQuickBoardDeletion(): (
 
   return async quickBoard => {
     await attempt(async () => {
-      const isSure = await dialogs.confirm({
+      const isSure = await confirmDeletion({
         title: t('schedules.deleteBoardTitle', {name: quickBoard.name}),
         message: consequences(await readSchedulesOf(quickBoard)),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
       });
       // An attempt of its own, so that a retry does not ask again.
       if (isSure) await attempt(() => deleteQuickBoard(quickBoard));

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {restoreBackup} from '@/hooks/actions/restore';
+import {useConfirm} from '@/hooks/useConfirm';
 import {useLongJob} from '@/hooks/useLongJob';
 import {useServices} from '@/hooks/useServices';
 import type {PickedFile} from '@/services/filePicker';
@@ -42,6 +43,7 @@ export function useChosenBackup() {
 export function useRestore(backup: Unpacked<Backup>) {
   const {t} = useTranslation();
   const services = useServices();
+  const confirm = useConfirm();
   const runJob = useLongJob();
   const showToast = useToastStore(state => state.show);
   const {name} = backup.content.child;
@@ -57,7 +59,7 @@ export function useRestore(backup: Unpacked<Backup>) {
 
   async function replace(profile: Profile) {
     const names = {current: profile.name, restored: name};
-    const isSure = await services.dialogs.confirm({
+    const isSure = await confirm({
       title: t('backup.replaceTitle', names),
       message: t('backup.replaceMessage', names),
       confirmLabel: t('common.replace'),

@@ -2,7 +2,7 @@ import {randomUUID} from 'expo-crypto';
 import {useTranslation} from 'react-i18next';
 
 import {useAttempt} from '@/hooks/useAttempt';
-import {useServices} from '@/hooks/useServices';
+import {useConfirm} from '@/hooks/useConfirm';
 import {useBoardStore} from '@/store/boardStore';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
 import {useToastStore} from '@/store/toastStore';
@@ -13,12 +13,12 @@ import {isSameText} from '@/utils/text';
 /** Saves the live board under a name. Resolves to whether it was saved. */
 export function useSaveQuickBoard(): (name: string) => Promise<boolean> {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirm = useConfirm();
   const attempt = useAttempt();
   const showToast = useToastStore(state => state.show);
 
   function mayReplace({name}: QuickBoard) {
-    return dialogs.confirm({
+    return confirm({
       title: t('board.replaceTitle', {name}),
       message: t('board.replaceMessage'),
       confirmLabel: t('common.replace'),

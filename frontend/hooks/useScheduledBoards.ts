@@ -7,6 +7,7 @@ import {useSchedules} from '@/hooks/useSchedules';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 import {useBusyStore} from '@/store/busyStore';
 import {useTimerStore} from '@/store/timerStore';
+import {useToastStore} from '@/store/toastStore';
 
 /** Looks for a due board each minute, and when what it waited for has ended. */
 export function useScheduledBoards(): void {
@@ -16,19 +17,25 @@ export function useScheduledBoards(): void {
     ({settings}) => settings.isPremium && !settings.isAwaitingPin,
   );
   const isBusy = useBusyStore(state => state.holds > 0);
-  const isTiming = useTimerStore(
-    state => state.timer !== null || state.celebratedPanelId !== null,
+  const timer = useTimerStore(state => state.timer);
+  const isCelebrating = useTimerStore(
+    state => state.celebratedPanelId !== null,
+  );
+  const offersUndo = useToastStore(state =>
+    Boolean(state.toast?.actions.length),
   );
 
+  const mustWait = !isForeground || isBusy || isCelebrating || offersUndo;
+
   useEffect(() => {
-    if (!isForeground || !mayLoad || !schedules?.length) return;
+    if (mustWait || !mayLoad || !schedules?.length) return;
 
     let timeout = setTimeout(function look() {
       const untilNextMinute =
         millisecondsInMinute - (Date.now() % millisecondsInMinute);
       timeout = setTimeout(look, untilNextMinute);
-      loadDueBoard();
+      loadDueBoard(timer);
     });
     return () => clearTimeout(timeout);
-  }, [isForeground, mayLoad, schedules, isBusy, isTiming]);
+  }, [mustWait, mayLoad, schedules, timer]);
 }

@@ -1,18 +1,18 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useServices} from '@/hooks/useServices';
 import {useStorageHealth} from '@/services/storage/health';
 import {purgeOldHistory} from '@/services/storage/history';
 import {eraseLeftovers} from '@/services/storage/leftovers';
-import {useAppSettingsStore} from '@/store/appSettingsStore';
 
 /** Tidies storage after the first frame, and reports damage that reads found. */
 export function useStorageUpkeep(): void {
   const {t} = useTranslation();
   const services = useServices();
   const foundDamage = useStorageHealth(state => state.foundDamage);
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
 
   useEffect(() => {
     const frame = requestAnimationFrame(() => {

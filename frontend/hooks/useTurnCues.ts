@@ -2,25 +2,21 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {startTimer} from '@/hooks/actions/timer';
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
-import {useLanguage} from '@/hooks/useLanguage';
-import {sayAloud} from '@/services/speech';
-import {useAppSettingsStore} from '@/store/appSettingsStore';
+import {useIsLocked} from '@/hooks/useIsLocked';
+import {useLabelVoice} from '@/hooks/useLabelVoice';
 import {useComfortStore} from '@/store/comfortStore';
 import {useTimerStore} from '@/store/timerStore';
 
 /** Says the current step when it changes, and when the child gets the phone. */
 export function useSpokenTurns(): void {
-  const language = useLanguage();
+  const sayLabel = useLabelVoice();
   const current = useCurrentPanel();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
-  const speakLabels = useComfortStore(state => state.comfort.speakLabels);
+  const isLocked = useIsLocked();
 
   const turn = current && `${current.id} ${current.label}`;
   const previous = useRef({turn, isLocked});
 
-  const speak = useEffectEvent(() => {
-    if (speakLabels && current?.label) void sayAloud(current.label, language);
-  });
+  const speak = useEffectEvent(() => current && sayLabel(current));
 
   useEffect(() => {
     const wasHandedOver = isLocked && !previous.current.isLocked;
@@ -32,7 +28,7 @@ export function useSpokenTurns(): void {
 /** While locked, a step with saved minutes starts its timer on its turn. */
 export function useTimersInTurn(): void {
   const current = useCurrentPanel();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const timersInTurn = useComfortStore(state => state.comfort.timersInTurn);
   const isIdle = useTimerStore(
     state => !state.timer && !state.celebratedPanelId,

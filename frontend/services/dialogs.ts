@@ -3,7 +3,7 @@ import {Alert} from 'react-native';
 import {i18n} from '@/services/i18n';
 
 export type Notice = {title: string; message: string};
-type Question = Notice & {confirmLabel: string; isDestructive?: boolean};
+export type Question = Notice & {confirmLabel: string; isDestructive?: boolean};
 
 export type Dialogs = {
   tell: (notice: Notice) => void;

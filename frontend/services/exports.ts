@@ -14,17 +14,27 @@ export type Exports = {
     fill: (append: Append) => Promise<void>,
   ) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;
+  /** Removes the last file that was shared. */
+  clear: () => void;
 };
+
+function exportFolder(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function clear(): void {
+  if (exportFolder().exists) exportFolder().delete();
+}
 
 /** Each export replaces the last, which another app may read until then. */
 function freshExportFile(fileName: string): File {
-  const folder = new Directory(Paths.cache, 'exports');
-  if (folder.exists) folder.delete();
-  folder.create();
-  return new File(folder, fileName);
+  clear();
+  exportFolder().create();
+  return new File(exportFolder(), fileName);
 }
 
 export const phoneExports: Exports = {
+  clear,
   async shareFile(fileName, mimeType, fill) {
     const file = freshExportFile(fileName);
     file.create();

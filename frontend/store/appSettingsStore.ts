@@ -8,7 +8,8 @@ import type {AppSettings} from '@/types/settings';
 type AppSettingsStore = {
   settings: AppSettings;
   load: () => Promise<void>;
-  change: (changes: Partial<AppSettings>) => void;
+  /** Takes effect at once, and resolves to whether it was stored. */
+  change: (changes: Partial<AppSettings>) => Promise<boolean>;
 };
 
 export const useAppSettingsStore = create<AppSettingsStore>((set, get) => ({
@@ -21,6 +22,6 @@ export const useAppSettingsStore = create<AppSettingsStore>((set, get) => ({
   change(changes) {
     const settings = {...get().settings, ...changes};
     set({settings});
-    void keepValue(slots.settings, settings);
+    return keepValue(slots.settings, settings);
   },
 }));

@@ -10,6 +10,7 @@ type BusyStore = {
   progress: Progress | null;
   /** Returns the function that ends the hold. */
   hold: () => () => void;
+  whileBusy: <T>(task: () => Promise<T>) => Promise<T>;
   /** Covers the screen with a progress card until the job ends. */
   withProgress: <T>(
     label: string,
@@ -26,16 +27,17 @@ export const useBusyStore = create<BusyStore>((set, get) => ({
     return () => set({holds: get().holds - 1});
   },
 
-  async withProgress(label, job) {
+  whileBusy(task) {
+    const release = get().hold();
+    return task().finally(release);
+  },
+
+  withProgress(label, job) {
     const report: ReportProgress = (done, total) =>
       set({progress: {label, done, total}});
-    const release = get().hold();
     report(0, 1);
-    try {
-      return await job(report);
-    } finally {
-      set({progress: null});
-      release();
-    }
+    return get().whileBusy(() =>
+      job(report).finally(() => set({progress: null})),
+    );
   },
 }));

@@ -3,6 +3,7 @@ import {create} from 'zustand';
 import {slots} from '@/services/storage/slots';
 import {keepValue, readValue} from '@/services/storage/values';
 import type {Schedule} from '@/types/routine';
+import {latestDueSchedule, markDueAsHandled} from '@/utils/dueSchedules';
 import {createQueue} from '@/utils/queue';
 import {withNotificationIds} from '@/utils/reminders';
 
@@ -16,6 +17,8 @@ type ScheduleStore = {
     profileId: string,
     change: (schedules: Schedule[]) => Schedule[],
   ) => void;
+  /** Keeps the rules that are due now from loading a board later. */
+  settleDue: (profileId: string) => void;
 };
 
 const inTurn = createQueue();
@@ -53,6 +56,12 @@ export const useScheduleStore = create<ScheduleStore>((set, get) => ({
     const schedules = change(before).map(withNotificationIds);
     set({byProfile: {...get().byProfile, [profileId]: schedules}});
     void keepValue(slots.schedules(profileId), schedules);
+  },
+
+  settleDue(profileId) {
+    const now = new Date();
+    if (!latestDueSchedule(get().byProfile[profileId] ?? [], now)) return;
+    get().edit(profileId, schedules => markDueAsHandled(schedules, now));
   },
 }));
 

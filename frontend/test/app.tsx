@@ -32,6 +32,8 @@ beforeEach(() => {
 /** Lets time pass, and with it timers, promises and renders. */
 export async function wait(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
+  // Effects run as `act` ends, and may set a timer that is due at once.
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 /** Starts the real routes on whatever the phone holds. */

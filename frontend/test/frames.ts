@@ -5,6 +5,7 @@ import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
 import {wait} from '@/test/app';
 import {phone} from '@/test/fakes/phone';
+import {SECOND} from '@/test/time';
 
 const FRAMES = 60;
 
@@ -26,6 +27,8 @@ export async function workDuring(testId) {
     await wait(16);
   }
 
+  // The screen has just opened, and is left to settle first.
+  await wait(SECOND);
   const before = {commits: phone.commits, writes: phone.writes.length};
   await emit('onGestureHandlerStateChange', 0, {
     oldState: State.BEGAN,

@@ -9,7 +9,7 @@ export const LABEL_LINE_HEIGHT = 1.25;
 const PICTURE_MARGIN = 10;
 const TAG = {width: 108, height: 38};
 const MIN_LABEL_HEIGHT = 48;
-const MIN_CARD_WIDTH = 100;
+const MIN_CARD_WIDTH = 80;
 const MIN_PICTURE_SIDE = {vertical: 102, sideBySide: 52};
 const MAX_SIDE_BY_SIDE_STRETCH = 24;
 // Of the font size, for bold text. A label that needs more makes its card grow.
@@ -38,7 +38,8 @@ function sum(values: number[]): number {
 
 function labelSizeFor(cardWidth: number): number {
   if (cardWidth >= 240) return 24;
-  return cardWidth >= 150 ? 18 : 15;
+  if (cardWidth >= 150) return 18;
+  return cardWidth >= 100 ? 15 : 12;
 }
 
 function countLines(label: string, lettersPerLine: number): number {
@@ -80,7 +81,7 @@ function planGrid(
   const width = area.width - 2 * BOARD_PADDING - (columns - 1) * CARD_GAP;
   const height = area.height - 2 * BOARD_PADDING - (rows - 1) * CARD_GAP;
   const cardWidth = Math.floor(width / columns);
-  const labelSize = labelSizeFor(cardWidth);
+  const labelSize = labelSizeFor(cardWidth / fontScale);
   const headroom = tagPlace === 'above' ? TAG.height : PICTURE_MARGIN;
   const margin = tagPlace === 'above' ? PICTURE_MARGIN : TAG.width;
 
@@ -131,14 +132,25 @@ export function rowOffset(
   return sum(rowHeights.slice(0, row)) + row * CARD_GAP;
 }
 
-/** The grid with the largest pictures and, among equals, the least height. */
+function overflow(plan: BoardPlan, {height}: Size): number {
+  const rows = plan.rowHeights;
+  return Math.max(
+    0,
+    sum(rows) + (rows.length - 1) * CARD_GAP + 2 * BOARD_PADDING - height,
+  );
+}
+
+/** Of the grids that scroll least, the one with the largest pictures. */
 export function planBoard(request: Request): BoardPlan {
   const plans = columnChoices(request).flatMap(columns => [
     planGrid(request, columns, 'above'),
     planGrid(request, columns, 'beside'),
   ]);
-  return plans.sort(
-    (a, b) =>
-      b.pictureSide - a.pictureSide || sum(a.rowHeights) - sum(b.rowHeights),
-  )[0];
+  return plans
+    .filter(plan => plan.pictureSide >= MIN_PICTURE_SIDE[request.layout])
+    .sort(
+      (a, b) =>
+        overflow(a, request.area) - overflow(b, request.area) ||
+        b.pictureSide - a.pictureSide,
+    )[0];
 }

@@ -54,6 +54,13 @@ export function roomForPictures(board: Board, panelId: string): number {
   return isReplacing ? 1 : MAX_PANELS - filled.length;
 }
 
+function fillableIds({panels}: Board, tappedId: string): string[] {
+  const empty = panels.filter(
+    panel => panel.id !== tappedId && !hasPicture(panel),
+  );
+  return [tappedId, ...empty.map(panel => panel.id)];
+}
+
 /** Fills the tapped panel and the empty ones in order, adding steps as needed. */
 export function placePictures(
   board: Board,
@@ -61,19 +68,20 @@ export function placePictures(
   pictures: Picture[],
   newId: NewId,
 ): Board {
-  const otherEmptyIds = board.panels
-    .filter(panel => panel.id !== panelId && !hasPicture(panel))
-    .map(panel => panel.id);
-  const targetIds = [panelId, ...otherEmptyIds].slice(0, pictures.length);
-  if (targetIds.length < pictures.length && canAddStep(board)) {
-    return placePictures(addStep(board, newId), panelId, pictures, newId);
+  let roomy = board;
+  while (
+    fillableIds(roomy, panelId).length < pictures.length &&
+    canAddStep(roomy)
+  ) {
+    roomy = addStep(roomy, newId);
   }
 
-  return board.panels
+  const targetIds = fillableIds(roomy, panelId).slice(0, pictures.length);
+  return roomy.panels
     .filter(panel => targetIds.includes(panel.id))
     .reduce(
       (filled, panel, index) => placePicture(filled, panel.id, pictures[index]),
-      board,
+      roomy,
     );
 }
 

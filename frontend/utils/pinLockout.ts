@@ -15,6 +15,7 @@ export function blockedSeconds(
   {blockedUntil}: PinAttempts,
   now: number,
 ): number {
-  if (blockedUntil === null) return 0;
+  // An end further off than a whole block means that the clock was set back.
+  if (blockedUntil === null || blockedUntil > now + PIN_BLOCK_MS) return 0;
   return Math.max(0, Math.ceil((blockedUntil - now) / 1000));
 }

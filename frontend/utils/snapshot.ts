@@ -26,6 +26,17 @@ export function nameRoutine(board: Board, name: string): Board {
   return {...board, routine: {name, panelIds}};
 }
 
+export function renameRoutine(
+  board: Board,
+  oldName: string,
+  name: string,
+): Board {
+  const {routine} = board;
+  return routine?.name === oldName
+    ? {...board, routine: {...routine, name}}
+    : board;
+}
+
 export function loadSnapshot(
   board: Board,
   {layout, panels}: Snapshot,

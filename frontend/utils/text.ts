@@ -12,6 +12,13 @@ export function foldText(text: string): string {
     .replace(/[‘’]/g, "'");
 }
 
+/** Nobody need find a name's emoji on the keyboard, unless it has nothing else. */
+export function isNameTyped(typed: string, name: string): boolean {
+  const lettersOf = (text: string) =>
+    foldText(text).replace(/[^\p{L}\p{N}]/gu, '') || foldText(text);
+  return lettersOf(typed) === lettersOf(name);
+}
+
 export function isSameText(first: string, second: string): boolean {
   return foldText(first) === foldText(second);
 }

@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {router} from 'expo-router';
 
-import {FREE_ROUTES, PREMIUM_ROUTES, STORE_ROUTES} from '@/constants/routes';
+import {FREE_ROUTES, PREMIUM_ROUTES, PAYWALL_ROUTES} from '@/constants/routes';
 import {launch, press, tap, wait} from '@/test/app';
 import {holdCorner, panelAction, panels, pressLog} from '@/test/board';
 import {CHILD_ID} from '@/test/builders';
@@ -62,7 +62,7 @@ beforeEach(async () => {
 });
 
 describe('every control has a role and a name', () => {
-  it.each([...STORE_ROUTES, ...FREE_ROUTES, ...PREMIUM_ROUTES])(
+  it.each([...PAYWALL_ROUTES, ...FREE_ROUTES, ...PREMIUM_ROUTES])(
     'on /%s',
     async route => {
       await act(async () =>

@@ -53,6 +53,16 @@ describe('steps', () => {
     expect(screen.queryByText('Remove this step')).toBeNull();
   });
 
+  it('moves a step that has only a label', async () => {
+    await tap('Add step');
+    await label('Step 3', 'Wait');
+
+    await panelAction(2, 'Move, check off or time it');
+    await tap('Move earlier');
+
+    expect(labels()).toEqual(['Shoes', 'Wait', 'Coat', 'Park']);
+  });
+
   it('moves a step without a drag', async () => {
     await panelAction(1, 'Move earlier');
 

@@ -99,6 +99,15 @@ describe('labels', () => {
     expect(phone.spoken).toEqual([]);
   });
 
+  it('are spoken on a tap on the free tier', async () => {
+    givenChild({comfort: {speakLabels: true}, steps: ['Shoes', 'Park']});
+    await launch();
+
+    await press(panels()[1]);
+
+    expect(phone.spoken).toEqual([{text: 'Park', language: 'en'}]);
+  });
+
   it('are spoken as each turn comes', async () => {
     await launchWith({speakLabels: true});
     await tap('Lock');

@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {button, launch, openFromMenu, restart, tap, type} from '@/test/app';
 import {enterPin, labels, pressLog} from '@/test/board';
 import {anEntry, aPhoto, aQuickBoard} from '@/test/builders';
+import {phone} from '@/test/fakes/phone';
 import {
   activeChild,
   belongingsOf,
@@ -11,6 +12,7 @@ import {
   switchTo,
 } from '@/test/profiles';
 import {givenChild, givenPremium} from '@/test/stored';
+import {makeBackup} from '@/test/transfer';
 
 describe('with two children', () => {
   beforeEach(async () => {
@@ -53,14 +55,17 @@ describe('with two children', () => {
     expect(labels()).toEqual(['add a picture', 'add a picture']);
   });
 
-  it('refuses a blank name', async () => {
+  it.each([
+    ['  ', /Type a name first/],
+    ['JOSE', /Another child has this name/],
+  ])('refuses the name "%s"', async (name, reason) => {
     await openFromMenu('Profiles');
     await tap('Add a child');
-    await type('Name', '  ');
+    await type('Name', name);
 
     await tap('Save');
 
-    expect(screen.getByText('Type a name first.')).toBeOnTheScreen();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
   });
 
   it('shows a new name in the list', async () => {
@@ -147,6 +152,18 @@ describe('deleting the active child when the next has a PIN', () => {
   it('touches nobody else’s', () => {
     expect(belongingsOf('child-2')).toEqual(bensBelongings);
   });
+});
+
+it('erases the last backup of a deleted child', async () => {
+  givenChild({name: 'Mía ❤️'});
+  givenPremium();
+  await launch();
+  await makeBackup();
+  await restart();
+
+  await deleteChild('Mía ❤️', 'mia');
+
+  expect(phone.files.size).toBe(0);
 });
 
 it('replaces the only child with a fresh one', async () => {

@@ -32,6 +32,12 @@ it('shows seven steps at once side by side', () => {
   );
 });
 
+it('puts seven steps in one row on a phone in landscape', () => {
+  expect(
+    plan('sideBySide', SEVEN_STEPS, {width: 640, height: 186}).columns,
+  ).toBe(7);
+});
+
 it('puts three steps in one row on a wide tablet', () => {
   expect(
     plan('sideBySide', ['A', 'B', 'C'], {width: 1180, height: 696}).columns,

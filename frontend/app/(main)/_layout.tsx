@@ -4,7 +4,8 @@ import Lifecycle from '@/components/app/Lifecycle';
 import Covered from '@/components/common/Covered';
 import ProgressCover from '@/components/common/ProgressCover';
 import PinRequest from '@/components/profiles/PinRequest';
-import {FREE_ROUTES, PREMIUM_ROUTES, STORE_ROUTES} from '@/constants/routes';
+import {FREE_ROUTES, PREMIUM_ROUTES, PAYWALL_ROUTES} from '@/constants/routes';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {usePalette} from '@/hooks/usePalette';
 import {useIsPremium} from '@/hooks/usePremium';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
@@ -20,7 +21,7 @@ function screens(names: string[]) {
 export default function GuardedLayout() {
   const palette = usePalette();
   const isPremium = useIsPremium();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const isAwaitingPin = useAppSettingsStore(
     state => state.settings.isAwaitingPin,
   );
@@ -52,7 +53,7 @@ export default function GuardedLayout() {
         >
           <Stack.Screen name="index" />
           <Stack.Protected guard={!isLocked}>
-            {screens(STORE_ROUTES)}
+            {screens(PAYWALL_ROUTES)}
           </Stack.Protected>
           <Stack.Protected guard={isAdultIn}>
             {screens(FREE_ROUTES)}

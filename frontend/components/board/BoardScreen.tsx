@@ -11,10 +11,12 @@ import TopToolbar from '@/components/board/TopToolbar';
 import Covered from '@/components/common/Covered';
 import KeepAwake from '@/components/common/KeepAwake';
 import Toast from '@/components/common/Toast';
+import TouchShield from '@/components/common/TouchShield';
 import UnsavedNotice from '@/components/common/UnsavedNotice';
 import LockBar from '@/components/lock/LockBar';
 import Celebration from '@/components/timer/Celebration';
 import Tutorial from '@/components/tutorial/Tutorial';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useSpokenTurns, useTimersInTurn} from '@/hooks/useTurnCues';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 import {useBoardOverlayStore} from '@/store/boardOverlayStore';
@@ -23,7 +25,7 @@ import {useToastStore} from '@/store/toastStore';
 
 export default function BoardScreen() {
   const insets = useSafeAreaInsets();
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const tutorialDone = useAppSettingsStore(
     state => state.settings.tutorialDone,
   );
@@ -72,6 +74,7 @@ export default function BoardScreen() {
           {!isLocked && <AdBanner />}
         </View>
       </View>
+      {isLocked && <TouchShield />}
       {isCelebrating && <Celebration />}
       {(isLocked || isTiming || isCelebrating) && <KeepAwake />}
     </Covered>

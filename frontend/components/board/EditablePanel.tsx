@@ -10,6 +10,7 @@ import Icon from '@/components/common/Icon';
 import {tutorialTargets} from '@/components/tutorial/targets';
 import {LIFT_SHADOW} from '@/constants/palette';
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
+import {useLabelVoice} from '@/hooks/useLabelVoice';
 import {usePanelWords} from '@/hooks/usePanelWords';
 import {type SwapArea, useSwapDrag} from '@/hooks/useSwapDrag';
 import {useBoardOverlayStore} from '@/store/boardOverlayStore';
@@ -23,11 +24,17 @@ export default function EditablePanel({panel, plan, height, swapArea}: Props) {
   const {t} = useTranslation();
   const {name, description} = usePanelWords(panel);
   const current = useCurrentPanel();
+  const sayLabel = useLabelVoice();
   const swap = useSwapDrag(swapArea, panel.position);
   const openOverlay = useBoardOverlayStore(state => state.open);
 
   const panelId = panel.id;
   const targets = panel.role === 'first' ? tutorialTargets : undefined;
+
+  function handlePress() {
+    sayLabel(panel);
+    openOverlay({kind: hasPicture(panel) ? 'actions' : 'picture', panelId});
+  }
 
   return (
     <Animated.View
@@ -48,12 +55,7 @@ export default function EditablePanel({panel, plan, height, swapArea}: Props) {
           role="button"
           aria-label={description}
           aria-selected={current?.id === panelId}
-          onPress={() =>
-            openOverlay({
-              kind: hasPicture(panel) ? 'actions' : 'picture',
-              panelId,
-            })
-          }
+          onPress={handlePress}
           className="items-center active:opacity-80"
           style={{paddingTop: plan.headroom}}
         >

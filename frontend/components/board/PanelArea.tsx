@@ -6,8 +6,8 @@ import EditablePanel from '@/components/board/EditablePanel';
 import PanelScroller from '@/components/board/PanelScroller';
 import LockedPanel from '@/components/lock/LockedPanel';
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import {useSwapArea} from '@/hooks/useSwapDrag';
-import {useAppSettingsStore} from '@/store/appSettingsStore';
 import {useBoardStore} from '@/store/boardStore';
 import {useComfortStore} from '@/store/comfortStore';
 import type {Size} from '@/types/geometry';
@@ -18,7 +18,7 @@ export default function PanelArea() {
   const screen = useWindowDimensions();
   const current = useCurrentPanel();
   const board = useBoardStore(state => state.board);
-  const isLocked = useAppSettingsStore(state => state.settings.isLocked);
+  const isLocked = useIsLocked();
   const showsNowAndNext = useComfortStore(state => state.comfort.nowAndNext);
   const [measuredArea, setMeasuredArea] = useState<Size>();
 

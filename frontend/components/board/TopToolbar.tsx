@@ -4,19 +4,20 @@ import {Pressable, Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
+import PremiumMark from '@/components/common/PremiumMark';
 import Avatar from '@/components/profiles/Avatar';
 import {tutorialTargets} from '@/components/tutorial/targets';
 import {clearBoard} from '@/hooks/actions/board';
 import {useActiveProfile} from '@/hooks/useActiveProfile';
+import {useConfirm} from '@/hooks/useConfirm';
 import {usePremiumGate} from '@/hooks/usePremium';
-import {useServices} from '@/hooks/useServices';
 import {useBoardOverlayStore} from '@/store/boardOverlayStore';
 import {useBoardStore} from '@/store/boardStore';
 import {toggleLayout} from '@/utils/board';
 
 export default function TopToolbar() {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirm = useConfirm();
   const profile = useActiveProfile();
   const withPremium = usePremiumGate();
   const isVertical = useBoardStore(state => state.board.layout === 'vertical');
@@ -24,7 +25,7 @@ export default function TopToolbar() {
   const openOverlay = useBoardOverlayStore(state => state.open);
 
   async function handleReset() {
-    const isSure = await dialogs.confirm({
+    const isSure = await confirm({
       title: t('board.resetTitle'),
       message: t('board.resetMessage'),
       confirmLabel: t('board.reset'),
@@ -41,11 +42,14 @@ export default function TopToolbar() {
         onPress={() => withPremium(() => router.navigate('/profiles'))}
         className="mr-auto min-h-12 shrink flex-row items-center gap-1.5 active:opacity-60"
       >
-        <Avatar profile={profile} size={32} />
+        <View className="mr-1">
+          <Avatar profile={profile} size={32} />
+          <PremiumMark />
+        </View>
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          className="shrink pl-0.5 text-body font-bold text-ink"
+          className="shrink text-body font-bold text-ink"
         >
           {profile.name}
         </Text>

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import TouchShield from '@/components/common/TouchShield';
+
 type Props = {by: ReactNode; children: ReactNode};
 
 /** Draws an overlay, if there is one, and keeps screen readers inside it. */
@@ -10,7 +12,7 @@ export default function Covered({by, children}: Props) {
       <View className="flex-1" collapsable={false} aria-hidden={Boolean(by)}>
         {children}
       </View>
-      {by}
+      {by || <TouchShield />}
     </View>
   );
 }

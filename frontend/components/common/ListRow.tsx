@@ -3,6 +3,7 @@ import {Pressable, Text, View} from 'react-native';
 import Icon, {type IconName} from '@/components/common/Icon';
 import PremiumMark from '@/components/common/PremiumMark';
 import RowText from '@/components/common/RowText';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 
 type Props = {
   icon: IconName;
@@ -24,6 +25,7 @@ export default function ListRow({
   needsPremium,
   onPress,
 }: Props) {
+  const isValueBelow = useHasLargeText() && hint === undefined;
   const isDestructive = kind === 'destructive';
 
   return (
@@ -36,8 +38,12 @@ export default function ListRow({
         <Icon name={icon} color={isDestructive ? 'danger' : 'ink'} />
         {needsPremium && <PremiumMark />}
       </View>
-      <RowText label={label} hint={hint} isDestructive={isDestructive} />
-      {value !== undefined && (
+      <RowText
+        label={label}
+        hint={isValueBelow ? value : hint}
+        isDestructive={isDestructive}
+      />
+      {value !== undefined && !isValueBelow && (
         <Text className="max-w-[40%] text-right text-body text-soft">
           {value}
         </Text>

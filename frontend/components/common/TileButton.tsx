@@ -28,7 +28,7 @@ export default function TileButton({
         {needsPremium && <PremiumMark />}
       </View>
       <Text
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         className="max-w-full text-center text-caption font-semibold text-ink"
       >
         {label}

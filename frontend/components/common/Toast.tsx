@@ -4,20 +4,23 @@ import {Pressable, Text, View} from 'react-native';
 
 import AnnouncedText from '@/components/common/AnnouncedText';
 import {TOAST_MS} from '@/constants/limits';
+import {useIsForeground} from '@/hooks/useIsForeground';
 import {type ToastAction, useToastStore} from '@/store/toastStore';
 
 /** Sits at the foot of its parent, and so never over a toolbar or footer. */
 export default function Toast() {
   const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const toast = useToastStore(state => (isFocused ? state.toast : null));
   const dismiss = useToastStore(state => state.dismiss);
 
   useEffect(() => {
     if (!toast) return;
 
+    if (!isForeground) return dismiss();
     const timeout = setTimeout(dismiss, TOAST_MS);
     return () => clearTimeout(timeout);
-  }, [toast, dismiss]);
+  }, [toast, isForeground, dismiss]);
 
   if (!toast) return null;
 

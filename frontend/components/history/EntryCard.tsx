@@ -4,8 +4,8 @@ import {Pressable, View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
 import EntrySummary from '@/components/history/EntrySummary';
-import {loadRoutine} from '@/hooks/actions/board';
 import {useEntryWords} from '@/hooks/useEntryWords';
+import {useRoutineLoad} from '@/hooks/useRoutineLoad';
 import type {LogEntry} from '@/types/history';
 
 type Props = {entry: LogEntry};
@@ -13,10 +13,10 @@ type Props = {entry: LogEntry};
 export default function EntryCard({entry}: Props) {
   const {t} = useTranslation();
   const {title, outcome, time} = useEntryWords(entry);
+  const load = useRoutineLoad();
 
   function handleReload() {
-    loadRoutine(entry.snapshot, entry.routineName);
-    router.dismissTo('/');
+    load(entry.snapshot, entry.routineName);
   }
 
   function handleEdit() {

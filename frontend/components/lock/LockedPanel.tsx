@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import PanelCard, {type CardProps} from '@/components/board/PanelCard';
 import PanelLabel from '@/components/board/PanelLabel';
 import PanelPicture from '@/components/board/PanelPicture';
-import {CHECK_REPEAT_MS} from '@/constants/limits';
+import {DOUBLE_TAP_MS} from '@/constants/limits';
 import {togglePanelCheck} from '@/hooks/actions/board';
 import {useCurrentPanel} from '@/hooks/useCurrentPanel';
 import {usePanelWords} from '@/hooks/usePanelWords';
@@ -12,7 +12,7 @@ import {useRepeatGuard} from '@/hooks/useRepeatGuard';
 export default function LockedPanel({panel, plan, height}: CardProps) {
   const {description} = usePanelWords(panel);
   const current = useCurrentPanel();
-  const isRepeat = useRepeatGuard(CHECK_REPEAT_MS);
+  const isRepeat = useRepeatGuard(DOUBLE_TAP_MS);
 
   function handlePress() {
     if (!isRepeat()) togglePanelCheck(panel.id);

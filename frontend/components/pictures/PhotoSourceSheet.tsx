@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import RemoveStepRow from '@/components/board/RemoveStepRow';
+import EmptyStepRow from '@/components/board/EmptyStepRow';
 import SectionTitle from '@/components/common/SectionTitle';
 import SheetFrame from '@/components/common/SheetFrame';
 import CategoryChips from '@/components/pictures/CategoryChips';
@@ -27,7 +27,7 @@ import {useBoardStore} from '@/store/boardStore';
 import {useRecentStore} from '@/store/recentStore';
 import type {Panel, Picture} from '@/types/board';
 import type {SymbolCategory} from '@/types/symbol';
-import {isBoardEmpty} from '@/utils/pictures';
+import {hasPicture, isBoardEmpty} from '@/utils/pictures';
 import {symbolPicture} from '@/utils/symbolPictures';
 import {symbolsIn} from '@/utils/symbols';
 
@@ -72,7 +72,9 @@ export default function PhotoSourceSheet({panel, onClose}: Props) {
     <>
       <View className="px-5">
         <SourceButtons panelId={panel.id} onLeave={onClose} />
-        <RemoveStepRow panel={panel} onRemoved={onClose} />
+        {!hasPicture(panel) && (
+          <EmptyStepRow panel={panel} onRemoved={onClose} />
+        )}
       </View>
       {isEmpty && <ReadyRoutines onLoaded={onClose} />}
       {recents.length > 0 && (

@@ -6,8 +6,9 @@ import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import RadioRow from '@/components/common/RadioRow';
 import Spinner from '@/components/common/Spinner';
-import {type PendingRequest, useProducts} from '@/hooks/usePaywall';
+import {useProducts} from '@/hooks/usePaywall';
 import type {ProductId} from '@/services/billing';
+import type {PendingRequest} from '@/store/purchaseStore';
 
 type Props = {
   pending: PendingRequest;

@@ -5,7 +5,7 @@ import {deleteProfile} from '@/hooks/actions/profiles';
 import {useAttempt} from '@/hooks/useAttempt';
 import {useServices} from '@/hooks/useServices';
 import type {Profile} from '@/types/profile';
-import {isSameText} from '@/utils/text';
+import {isNameTyped} from '@/utils/text';
 
 type Props = {profile: Profile; onDeleted?: () => void; onCancel: () => void};
 
@@ -32,7 +32,7 @@ export default function DeleteProfilePrompt({
       submitLabel={t('common.delete')}
       isDestructive
       validate={typed =>
-        isSameText(typed, name) ? undefined : t('profiles.nameMismatch')
+        isNameTyped(typed, name) ? undefined : t('profiles.nameMismatch')
       }
       onSubmit={handleDelete}
       onCancel={onCancel}

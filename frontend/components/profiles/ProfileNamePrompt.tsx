@@ -2,7 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import TextPrompt from '@/components/common/TextPrompt';
 import {useAttempt} from '@/hooks/useAttempt';
+import {useProfileStore} from '@/store/profileStore';
 import {MAX_PROFILE_NAME_LENGTH} from '@/types/bounds';
+import {isSameText} from '@/utils/text';
 
 type Props = {
   title: string;
@@ -19,6 +21,15 @@ export default function ProfileNamePrompt({
 }: Props) {
   const {t} = useTranslation();
   const attempt = useAttempt();
+  const profiles = useProfileStore(state => state.profiles);
+
+  function problemWith(name: string) {
+    if (!name) return t('common.nameRequired');
+    const isTaken = profiles.some(
+      other => other.name !== initialName && isSameText(other.name, name),
+    );
+    return isTaken ? t('profiles.nameTaken') : undefined;
+  }
 
   async function handleSave(name: string) {
     if (await attempt(() => onSave(name))) onClose();
@@ -31,7 +42,7 @@ export default function ProfileNamePrompt({
       initialText={initialName}
       maxLength={MAX_PROFILE_NAME_LENGTH}
       autoCapitalize="words"
-      validate={name => (name ? undefined : t('common.nameRequired'))}
+      validate={problemWith}
       onSubmit={handleSave}
       onCancel={onClose}
     />

@@ -5,7 +5,7 @@ import {FlatList, View} from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
 import PillButton from '@/components/common/PillButton';
 import QuickBoardCard from '@/components/quick-boards/QuickBoardCard';
-import {loadRoutine} from '@/hooks/actions/board';
+import {useRoutineLoad} from '@/hooks/useRoutineLoad';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
 import type {QuickBoard} from '@/types/routine';
 
@@ -15,10 +15,9 @@ export default function QuickBoardList({onOptions}: Props) {
   const {t} = useTranslation();
   const quickBoards = useQuickBoardStore(state => state.quickBoards);
 
-  function handleLoad({snapshot, name}: QuickBoard) {
-    loadRoutine(snapshot, name);
-    router.dismissTo('/');
-  }
+  const load = useRoutineLoad();
+
+  const handleLoad = ({snapshot, name}: QuickBoard) => load(snapshot, name);
 
   return (
     <View className="flex-1 overflow-hidden rounded-t-sheet bg-tint">

@@ -15,7 +15,7 @@ type Props = {quickBoard: QuickBoard; onClose: () => void};
 export default function QuickBoardOptions({quickBoard, onClose}: Props) {
   const {t} = useTranslation();
   const {send} = useRoutineSharing();
-  const deleteQuickBoard = useQuickBoardDeletion();
+  const askToDelete = useQuickBoardDeletion();
   const [chosen, setChosen] = useState<'rename' | 'copy' | null>(null);
 
   function closeAnd(act: (quickBoard: QuickBoard) => unknown) {
@@ -51,7 +51,7 @@ export default function QuickBoardOptions({quickBoard, onClose}: Props) {
         kind="destructive"
         icon="trash-outline"
         label={t('common.delete')}
-        onPress={() => closeAnd(deleteQuickBoard)}
+        onPress={() => closeAnd(askToDelete)}
       />
       <Footnote text={t('quickBoards.sendNote')} />
     </Sheet>

@@ -2,8 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import QuickBoardNamePrompt from '@/components/quick-boards/QuickBoardNamePrompt';
 import {useAttempt} from '@/hooks/useAttempt';
+import {useBoardStore} from '@/store/boardStore';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
 import type {QuickBoard} from '@/types/routine';
+import {renameRoutine} from '@/utils/snapshot';
 
 type Props = {quickBoard: QuickBoard; onClose: () => void};
 
@@ -12,15 +14,21 @@ export default function RenamePrompt({quickBoard, onClose}: Props) {
   const attempt = useAttempt();
   const quickBoards = useQuickBoardStore(state => state.quickBoards);
   const rename = useQuickBoardStore(state => state.rename);
+  const editBoard = useBoardStore(state => state.edit);
 
   const others = quickBoards.filter(({id}) => id !== quickBoard.id);
+
+  async function renameEverywhere(name: string) {
+    await rename(quickBoard.id, name);
+    editBoard(board => renameRoutine(board, quickBoard.name, name));
+  }
 
   return (
     <QuickBoardNamePrompt
       title={t('common.rename')}
       initialName={quickBoard.name}
       takenNames={others.map(({name}) => name)}
-      onSave={name => attempt(() => rename(quickBoard.id, name))}
+      onSave={name => attempt(() => renameEverywhere(name))}
       onClose={onClose}
     />
   );

@@ -16,13 +16,13 @@ export default function PhotoSheet({photoId, onClose}: Props) {
   const {t} = useTranslation();
   const formats = useDateFormats();
   const photo = usePhoto(photoId);
-  const deletePhoto = usePhotoDeletion();
+  const askToDelete = usePhotoDeletion();
   if (!photo) return null;
 
   const scale = PREVIEW_EDGE / Math.max(photo.width, photo.height);
 
   const handleDelete = () => {
-    void deletePhoto(photo);
+    void askToDelete(photo);
     onClose();
   };
 

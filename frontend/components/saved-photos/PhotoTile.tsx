@@ -20,7 +20,7 @@ export default function PhotoTile({photoId, width, onChoose}: Props) {
   const {t} = useTranslation();
   const formats = useDateFormats();
   const photo = usePhoto(photoId);
-  const deletePhoto = usePhotoDeletion();
+  const askToDelete = usePhotoDeletion();
   if (!photo) return null;
 
   const side = width - SPACING;
@@ -31,7 +31,7 @@ export default function PhotoTile({photoId, width, onChoose}: Props) {
       <SwipeToDelete
         testID={`swipe-${photoId}`}
         width={side}
-        onDelete={() => deletePhoto(photo)}
+        onDelete={() => askToDelete(photo)}
       >
         <Pressable
           role="button"
@@ -40,7 +40,7 @@ export default function PhotoTile({photoId, width, onChoose}: Props) {
             time: formats.time(addedAt),
           })}
           accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
-          onAccessibilityAction={() => deletePhoto(photo)}
+          onAccessibilityAction={() => askToDelete(photo)}
           onPress={() => onChoose(photoId)}
           className="bg-picture active:opacity-90"
         >

@@ -7,9 +7,9 @@ import Screen from '@/components/common/Screen';
 import ScheduleForm from '@/components/schedules/ScheduleForm';
 import {deleteSchedule} from '@/hooks/actions/schedules';
 import {useBusyWhileOpen} from '@/hooks/useBusyWhileOpen';
+import {useConfirmDeletion} from '@/hooks/useConfirm';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useScheduleSave} from '@/hooks/useScheduleSave';
-import {useServices} from '@/hooks/useServices';
 import type {Schedule} from '@/types/routine';
 import {hasSameChoices} from '@/utils/schedules';
 
@@ -17,7 +17,7 @@ type Props = {schedule: Schedule; isNew: boolean};
 
 export default function ScheduleEditor({schedule, isNew}: Props) {
   const {t} = useTranslation();
-  const {dialogs} = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const save = useScheduleSave();
   const [draft, setDraft] = useState(schedule);
   const leave = useLeaveGuard(!hasSameChoices(draft, schedule));
@@ -29,11 +29,9 @@ export default function ScheduleEditor({schedule, isNew}: Props) {
   }
 
   async function handleDelete() {
-    const isSure = await dialogs.confirm({
+    const isSure = await confirmDeletion({
       title: t('schedules.deleteTitle'),
       message: t('schedules.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isSure) return;
     deleteSchedule(schedule);

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import TimeLeft from '@/components/timer/TimeLeft';
-import {useAppSettingsStore} from '@/store/appSettingsStore';
+import {useIsLocked} from '@/hooks/useIsLocked';
 import type {Timer} from '@/types/timer';
 import type {BoardPlan} from '@/utils/boardPlan';
 
@@ -11,7 +11,7 @@ const MIN_WIDTH_FOR_CORNER = 260;
 
 /** In the card's corner or, on a narrow card, at the foot of the ring. */
 export default function PanelCountdown({timer, plan}: Props) {
-  const hasHandle = useAppSettingsStore(state => !state.settings.isLocked);
+  const hasHandle = !useIsLocked();
 
   if (plan.cardWidth >= MIN_WIDTH_FOR_CORNER) {
     return (

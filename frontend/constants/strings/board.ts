@@ -16,6 +16,7 @@ const en = {
     stepRemoved: 'Step removed',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
+    moreActions: 'Move, check off or time it',
     changePicture: 'Change picture',
     checkOff: 'Check off',
     uncheck: 'Not done yet',
@@ -62,6 +63,9 @@ const en = {
     unlock: 'Unlock',
     holdToUnlock: 'Hold for 3 seconds to unlock',
     keepHolding: 'Keep holding to unlock',
+    unsavedTitle: 'The lock couldn’t be saved',
+    unsavedMessage:
+      'Your phone may be out of space. The board will unlock if Pasito is closed.',
     explainTitle: 'Ready to hand over?',
     explainMessage:
       'While the board is locked, a tap only checks off a step. To unlock it, hold the padlock in the top corner for 3 seconds.\n\nOnly the phone itself can keep a child inside an app: turn on Guided Access (iPhone, iPad) or screen pinning (Android).',
@@ -86,6 +90,7 @@ const es: typeof en = {
     stepRemoved: 'Se quitó el paso',
     moveEarlier: 'Mover antes',
     moveLater: 'Mover después',
+    moreActions: 'Mover, marcar o poner tiempo',
     changePicture: 'Cambiar imagen',
     checkOff: 'Marcar como hecho',
     uncheck: 'Todavía no está hecho',
@@ -132,6 +137,9 @@ const es: typeof en = {
     unlock: 'Desbloquear',
     holdToUnlock: 'Mantén presionado 3 segundos para desbloquear',
     keepHolding: 'Sigue presionando',
+    unsavedTitle: 'No se pudo guardar el bloqueo',
+    unsavedMessage:
+      'Puede que el teléfono no tenga espacio. El tablero se desbloqueará si Pasito se cierra.',
     explainTitle: '¿Vas a entregar el teléfono?',
     explainMessage:
       'Con el tablero bloqueado, tocar un paso solo lo marca como hecho. Para desbloquearlo, mantén presionado 3 segundos el candado de la esquina.\n\nSolo el teléfono puede impedir que se salga de una app: activa el Acceso guiado (iPhone, iPad) o fija la pantalla (Android).',

@@ -3,6 +3,7 @@ const en = {
     numberedName: 'Child {{number}}',
     add: 'Add a child',
     edit: 'Edit {{name}}',
+    nameTaken: 'Another child has this name. Add an initial.',
     hasPin: 'Has a PIN',
     separate: 'Each child has their own board, photos, routines and history.',
     color: 'Color',
@@ -73,6 +74,7 @@ const es: typeof en = {
     numberedName: 'Peque {{number}}',
     add: 'Añadir perfil',
     edit: 'Editar el perfil de {{name}}',
+    nameTaken: 'Otro perfil ya tiene este nombre. Añade una inicial.',
     hasPin: 'Tiene PIN',
     separate:
       'Cada perfil tiene su propio tablero, fotos, rutinas e historial.',

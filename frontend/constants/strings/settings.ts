@@ -15,7 +15,7 @@ const en = {
     forChild: 'For {{name}}',
     speakLabels: {
       label: 'Say labels aloud',
-      on: 'Each step is spoken when its turn comes.',
+      on: 'Each step is spoken when its turn comes or you open it.',
       off: 'Steps are shown without a voice.',
     },
     nowAndNext: {
@@ -67,7 +67,7 @@ const es: typeof en = {
     forChild: 'Para {{name}}',
     speakLabels: {
       label: 'Leer en voz alta',
-      on: 'Cada paso se lee cuando llega su turno.',
+      on: 'Cada paso se lee cuando llega su turno o lo abres.',
       off: 'Los pasos se muestran sin voz.',
     },
     nowAndNext: {

@@ -9,6 +9,7 @@ function download(fileName: string, blob: Blob): void {
 }
 
 export const browserExports: Exports = {
+  clear: () => {},
   async shareFile(fileName, mimeType, fill) {
     const parts: BlobPart[] = [];
     await fill(bytes => parts.push(bytes));

@@ -1,7 +1,9 @@
 const FRAME_MS = 16;
 const MOVE_STEPS = 20;
 
+/** Waits until a touch there would reach it. */
 export async function centerOf(locator) {
+  await locator.hover({trial: true});
   const {x, y, width, height} = await locator.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
 }

@@ -5,6 +5,7 @@ import {selectionHaptic} from '@/services/haptics';
 import {i18n} from '@/services/i18n';
 import {useAppSettingsStore} from '@/store/appSettingsStore';
 import {useBoardStore} from '@/store/boardStore';
+import {useScheduleStore} from '@/store/scheduleStore';
 import {useToastStore} from '@/store/toastStore';
 import type {Board, Snapshot} from '@/types/board';
 import {removeStep, resetBoard} from '@/utils/board';
@@ -20,19 +21,32 @@ function editWithUndo(message: string, change: (board: Board) => Board): void {
     label: i18n.t('common.undo'),
     onPress: () => edit(() => before),
   });
+
+  // After another edit, this Undo would drop that one too.
+  const {toast, dismiss} = useToastStore.getState();
+  const stopWatching = useBoardStore.subscribe(() => {
+    stopWatching();
+    if (useToastStore.getState().toast === toast) dismiss();
+  });
+}
+
+/** Ends what belonged to the old board: its timer, and any waiting schedule. */
+function replaceBoard(message: string, change: (board: Board) => Board): void {
+  const {profileId} = useBoardStore.getState().board;
+  stopTimer();
+  editWithUndo(message, change);
+  useScheduleStore.getState().settleDue(profileId);
 }
 
 export function clearBoard(): void {
-  stopTimer();
-  editWithUndo(i18n.t('board.wasReset'), board =>
+  replaceBoard(i18n.t('board.wasReset'), board =>
     resetBoard(board, randomUUID),
   );
 }
 
 /** Puts a saved, ready-made or logged routine on the board. */
 export function loadRoutine(snapshot: Snapshot, name: string | null): void {
-  stopTimer();
-  editWithUndo(
+  replaceBoard(
     name ? i18n.t('board.loadedNamed', {name}) : i18n.t('board.loaded'),
     board => loadSnapshot(board, snapshot, name, randomUUID),
   );

@@ -23,8 +23,9 @@ export async function loadApp({secrets}: Services): Promise<void> {
   ]);
 
   const {profiles} = useProfileStore.getState();
+  const {isLocked, isAwaitingPin} = settings;
   const active = profiles.find(({id}) => id === settings.activeProfileId);
   await (active
-    ? openProfile(active.id, settings)
+    ? openProfile(active.id, {isLocked, isAwaitingPin})
     : fallBackToDefault(profiles));
 }

@@ -1,15 +1,10 @@
 import {loadRoutine} from '@/hooks/actions/board';
-import {useBusyStore} from '@/store/busyStore';
 import {useProfileStore} from '@/store/profileStore';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
 import {useScheduleStore} from '@/store/scheduleStore';
-import {useTimerStore} from '@/store/timerStore';
 import type {QuickBoard, Schedule} from '@/types/routine';
-import {
-  isTimerInUse,
-  latestDueSchedule,
-  markDueAsHandled,
-} from '@/utils/dueSchedules';
+import type {Timer} from '@/types/timer';
+import {isTimerInUse, latestDueSchedule} from '@/utils/dueSchedules';
 
 // A Quick Board and its rules are two keys, which cannot change together. The
 // Quick Board's write decides, and its rules follow, now or at the next launch.
@@ -62,24 +57,14 @@ export function deleteSchedule(schedule: Schedule): void {
     .edit(schedule.profileId, all => all.filter(({id}) => id !== schedule.id));
 }
 
-function isBoardInUse(now: Date): boolean {
-  const {timer, celebratedPanelId} = useTimerStore.getState();
-  return (
-    isTimerInUse(timer, now) ||
-    celebratedPanelId !== null ||
-    useBusyStore.getState().holds > 0
-  );
-}
-
-/** Loads the active child's due Quick Board, unless that would interrupt. */
-export function loadDueBoard(): void {
+/** Loads the active child's due Quick Board, unless a timer is in use. */
+export function loadDueBoard(timer: Timer | null): void {
   const now = new Date();
   const {profileId, quickBoards} = useQuickBoardStore.getState();
-  const {byProfile, edit} = useScheduleStore.getState();
+  const {byProfile} = useScheduleStore.getState();
   const due = latestDueSchedule(byProfile[profileId] ?? [], now);
   const quickBoard = quickBoards.find(({id}) => id === due?.quickBoardId);
-  if (!quickBoard || isBoardInUse(now)) return;
+  if (!quickBoard || isTimerInUse(timer, now)) return;
 
   loadRoutine(quickBoard.snapshot, quickBoard.name);
-  edit(profileId, schedules => markDueAsHandled(schedules, now));
 }

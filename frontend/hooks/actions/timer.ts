@@ -2,7 +2,6 @@ import {useBoardOverlayStore} from '@/store/boardOverlayStore';
 import {useBoardStore} from '@/store/boardStore';
 import {useComfortStore} from '@/store/comfortStore';
 import {useTimerStore} from '@/store/timerStore';
-import {useToastStore} from '@/store/toastStore';
 import type {Panel} from '@/types/board';
 import {updatePanel} from '@/utils/board';
 import {reopenFrom} from '@/utils/progress';
@@ -18,8 +17,6 @@ export function saveTimerMinutes(
 }
 
 export function startTimer(panel: Panel, timerMinutes: number): void {
-  // An Undo could otherwise take the timed step off the board.
-  useToastStore.getState().dismiss();
   useBoardStore
     .getState()
     .edit(board =>

@@ -17,6 +17,7 @@ type ChangedDay = {profileId: string; day: string; entries: LogEntry[]};
 
 const inTurn = createQueue();
 
+// Used only as an event emitter: nobody reads its state.
 const lastChange = create<ChangedDay>(() => ({
   profileId: '',
   day: '',

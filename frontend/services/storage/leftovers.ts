@@ -18,9 +18,10 @@ export async function markLeftovers(profileIds: string[]): Promise<void> {
 }
 
 export async function eraseLeftovers({
+  exports,
   photoFiles,
   secrets,
-}: Pick<Services, 'photoFiles' | 'secrets'>): Promise<void> {
+}: Services): Promise<void> {
   const marked = await readValue(slots.leftovers);
   const profiles = marked && (await readValue(slots.profiles));
   if (!marked || !profiles) return;
@@ -30,6 +31,7 @@ export async function eraseLeftovers({
     if (profiles.some(profile => profile.id === id)) continue;
     // The files go first, so that a full phone has room for the writes.
     await photoFiles.removeAll(id);
+    exports.clear();
     await removeKeys(keys.filter(key => ownerOfKey(key) === id));
     await removePin(secrets, id);
   }
