@@ -10,6 +10,7 @@ const PICTURE_MARGIN = 10;
 const TAG = {width: 108, height: 38};
 const MIN_LABEL_HEIGHT = 48;
 const MIN_CARD_WIDTH = 80;
+const MAX_CARD_WIDTH = 680;
 const MIN_PICTURE_SIDE = {vertical: 102, sideBySide: 52};
 const MAX_SIDE_BY_SIDE_STRETCH = 24;
 // Of the font size, for bold text. A label that needs more makes its card grow.
@@ -18,6 +19,7 @@ const LETTER_WIDTH = 0.56;
 export type BoardPlan = {
   columns: number;
   cardWidth: number;
+  boardWidth: number;
   rowHeights: number[];
   pictureSide: number;
   /** Room above the picture, for the tag when it does not fit beside it. */
@@ -80,7 +82,7 @@ function planGrid(
   const rows = Math.ceil(labels.length / columns);
   const width = area.width - 2 * BOARD_PADDING - (columns - 1) * CARD_GAP;
   const height = area.height - 2 * BOARD_PADDING - (rows - 1) * CARD_GAP;
-  const cardWidth = Math.floor(width / columns);
+  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.floor(width / columns));
   const labelSize = labelSizeFor(cardWidth / fontScale);
   const headroom = tagPlace === 'above' ? TAG.height : PICTURE_MARGIN;
   const margin = tagPlace === 'above' ? PICTURE_MARGIN : TAG.width;
@@ -107,6 +109,9 @@ function planGrid(
   return {
     columns,
     cardWidth,
+    // One point to spare, so that rounding to pixels never wraps a card.
+    boardWidth:
+      columns * (cardWidth + CARD_GAP) - CARD_GAP + 2 * BOARD_PADDING + 1,
     rowHeights: aroundPictures.map(around => around + pictureSide + stretch),
     pictureSide,
     headroom: headroom + stretch / 2,

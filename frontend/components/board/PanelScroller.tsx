@@ -37,8 +37,12 @@ export default function PanelScroller({panels, plan, height, children}: Props) {
         onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y)}
       >
         <View
-          className="flex-row flex-wrap"
-          style={{gap: CARD_GAP, padding: BOARD_PADDING}}
+          className="flex-row flex-wrap self-center"
+          style={{
+            width: plan.boardWidth,
+            gap: CARD_GAP,
+            padding: BOARD_PADDING,
+          }}
         >
           {children}
         </View>

@@ -27,7 +27,7 @@ export default function PictureTile({picture, width, onChoose}: Props) {
       <View className="overflow-hidden rounded-card border border-divider bg-picture">
         <StepPicture step={{...picture, ...NO_CROP}} side={width - SPACING} />
       </View>
-      <Text className="max-w-full text-center text-caption text-ink">
+      <Text className="max-w-full px-1 text-center text-caption text-ink">
         {picture.label}
       </Text>
     </Pressable>

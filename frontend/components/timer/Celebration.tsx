@@ -18,7 +18,7 @@ export default function Celebration() {
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center overflow-hidden">
       <View
-        className="items-center gap-2 rounded-sheet border border-divider bg-panel px-8 py-6"
+        className="items-center gap-2 rounded-sheet border-2 border-accent bg-panel px-8 py-6"
         style={{boxShadow: LIFT_SHADOW}}
       >
         <SmilingStar />
