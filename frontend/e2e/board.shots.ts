@@ -84,6 +84,11 @@ tour('pictures', async ({page, text, tap, shoot}) => {
   await shoot('saved');
   await tap(text.savedPhotos.photoFrom);
   await shoot('saved-one');
+
+  // A browser never refuses the camera, so only this state of it can be shown.
+  await page.goto('/camera');
+  await control(page, text.camera.useLibrary).waitFor();
+  await shoot('camera-allowed');
 });
 
 tour('search', async ({page, text, tap, shoot}) => {

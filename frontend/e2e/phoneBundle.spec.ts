@@ -11,5 +11,6 @@ test('the dev entry serves phones a bundle that applies its styles', async ({
 
   const bundle = await (await request.get(asText, {timeout: 0})).text();
 
-  expect(/injectData\(\{[^]{0,100000}"bg-tint"/.test(bundle)).toBe(true);
+  const styles = bundle.split('\n').find(line => line.includes('"bg-tint":'));
+  expect(styles.slice(0, 200)).toContain('injectData');
 });
