@@ -53,6 +53,7 @@ export async function launch(handedIn = services) {
 export function quit() {
   screen.unmount();
   forgetStores();
+  phone.failedValues.clear();
 }
 
 export async function restart() {

@@ -107,7 +107,8 @@ it('gives back the room that it took when the phone fills up', async () => {
 it('keeps the earlier child when the restored one cannot be opened', async () => {
   await prepareRestore();
   const untouched = household();
-  phone.failsToRead = key => key.startsWith('board:');
+  phone.failsToRead = key =>
+    key.startsWith('board:') && phone.writes.includes(slots.profiles.key);
 
   await confirmReplace();
 

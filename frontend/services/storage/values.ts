@@ -28,9 +28,25 @@ export async function readValue<T>({key, schema}: Slot<T>): Promise<T | null> {
   }
 }
 
+async function putBack(key: string, text: string | null): Promise<void> {
+  try {
+    if (text === null) await AsyncStorage.removeItem(key);
+    else await AsyncStorage.setItem(key, text);
+  } catch {
+    // This corrects the memory even when it fails, and the disk never changed.
+  }
+}
+
 /** For a change that shows only once it is stored. Rejects if it is not. */
-export function writeValue<T>({key}: Slot<T>, value: T): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify(value));
+export async function writeValue<T>({key}: Slot<T>, value: T): Promise<void> {
+  const earlierText = await AsyncStorage.getItem(key);
+  try {
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+  } catch (error) {
+    // iOS keeps a failed write in memory, reads it back, and may store it later.
+    await putBack(key, earlierText);
+    throw error;
+  }
 }
 
 async function keepText(key: string, text: string): Promise<boolean> {

@@ -1,6 +1,8 @@
 function freshPhone() {
   return {
     storage: new Map(),
+    /** What iOS failed to store, and still reads back until the app closes. */
+    failedValues: new Map(),
     /** Every key that was read, in order. */
     reads: [],
     /** Gets the key. */
