@@ -65,6 +65,14 @@ describe('deleting, on the free tier', () => {
     expect([...phone.files.keys()].join()).not.toContain('spare');
   });
 
+  it('has no cached copies to leave behind', () => {
+    const policies = screen
+      .getAllByTestId('photo')
+      .map(({props}) => props.cachePolicy);
+
+    expect(policies).toEqual(['none', 'none', 'none']);
+  });
+
   it('takes no notice of a short swipe', async () => {
     await swipe('spare', -20);
 

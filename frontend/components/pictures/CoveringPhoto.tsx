@@ -1,5 +1,4 @@
-import {Image} from 'expo-image';
-
+import PhotoImage from '@/components/pictures/PhotoImage';
 import type {ShownPhoto} from '@/hooks/usePhoto';
 import {coverSize} from '@/utils/crop';
 
@@ -12,15 +11,11 @@ export default function CoveringPhoto({photo, side}: Props) {
   const cover = coverSize(photo);
 
   return (
-    <Image
-      testID="photo"
-      source={{uri: photo.uri}}
-      // A large picture keeps every pixel, to stay sharp when zoomed.
-      allowDownscaling={side <= THUMBNAIL_SIDE}
-      style={{
-        width: cover.width * side,
-        height: cover.height * side,
-      }}
+    <PhotoImage
+      uri={photo.uri}
+      width={cover.width * side}
+      height={cover.height * side}
+      isZoomable={side > THUMBNAIL_SIDE}
     />
   );
 }

@@ -1,9 +1,9 @@
-import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {Text, View} from 'react-native';
 
 import ListRow from '@/components/common/ListRow';
 import Sheet from '@/components/common/Sheet';
+import PhotoImage from '@/components/pictures/PhotoImage';
 import {useDateFormats} from '@/hooks/useDateFormats';
 import {usePhoto} from '@/hooks/usePhoto';
 import {usePhotoDeletion} from '@/hooks/usePhotoDeletion';
@@ -33,9 +33,10 @@ export default function PhotoSheet({photoId, onClose}: Props) {
     >
       <View className="items-center gap-2 pb-2">
         <View className="overflow-hidden rounded-card bg-picture">
-          <Image
-            source={{uri: photo.uri}}
-            style={{width: photo.width * scale, height: photo.height * scale}}
+          <PhotoImage
+            uri={photo.uri}
+            width={photo.width * scale}
+            height={photo.height * scale}
           />
         </View>
         {photo.credit !== null && (

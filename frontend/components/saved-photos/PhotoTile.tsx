@@ -1,7 +1,7 @@
-import {Image} from 'expo-image';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
+import PhotoImage from '@/components/pictures/PhotoImage';
 import FavoriteButton from '@/components/saved-photos/FavoriteButton';
 import SwipeToDelete from '@/components/saved-photos/SwipeToDelete';
 import {useDateFormats} from '@/hooks/useDateFormats';
@@ -44,11 +44,7 @@ export default function PhotoTile({photoId, width, onChoose}: Props) {
           onPress={() => onChoose(photoId)}
           className="bg-picture active:opacity-90"
         >
-          <Image
-            testID="photo"
-            source={{uri: photo.uri}}
-            style={{width: side, height: side}}
-          />
+          <PhotoImage uri={photo.uri} width={side} height={side} />
         </Pressable>
         <FavoriteButton photo={photo} />
       </SwipeToDelete>
