@@ -17,6 +17,8 @@ type Switches = {
   isStoreOffline: boolean;
   adFails: boolean;
   showsControls: boolean;
+  /** In the browser only. A phone asks for the real permission. */
+  allowsReminders: boolean;
 };
 
 /** How the stand-ins behave. It survives a reload. */
@@ -28,6 +30,7 @@ export const useSwitches = create(
       isStoreOffline: false,
       adFails: false,
       showsControls: true,
+      allowsReminders: true,
     }),
     {
       name: 'dev-switches',

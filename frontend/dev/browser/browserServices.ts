@@ -1,11 +1,14 @@
 import {browserExports, browserFilePicker} from '@/dev/browser/files';
 import {browserPhotoFiles} from '@/dev/browser/photoFiles';
 import BrowserTimePicker from '@/dev/browser/TimePicker';
+import {useSwitches} from '@/dev/switches';
 import type {Services} from '@/services/services';
 
-const ALLOWED = {isAllowed: true, canAsk: true};
-
 const pendingReminders = new Set<string>();
+
+async function reminderPermission() {
+  return {isAllowed: useSwitches.getState().allowsReminders, canAsk: false};
+}
 
 /** What a phone provides and a browser lacks. */
 export const browserServices = {
@@ -27,8 +30,8 @@ export const browserServices = {
 
   // Reminders are accepted, and never shown.
   reminders: {
-    checkPermission: async () => ALLOWED,
-    askPermission: async () => ALLOWED,
+    checkPermission: reminderPermission,
+    askPermission: reminderPermission,
     pendingIds: async () => [...pendingReminders],
     set: async reminders =>
       reminders.forEach(({id}) => pendingReminders.add(id)),
