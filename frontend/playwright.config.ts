@@ -32,7 +32,11 @@ export default defineConfig({
     locale: 'en-US',
     hasTouch: true,
     actionTimeout: 30_000,
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {
+      executablePath: findChromium(),
+      // Otherwise encoding a photo waits for idle time, which a busy machine lacks.
+      args: ['--enable-blink-features=NoIdleEncodingForWebTests'],
+    },
   },
   webServer: [
     {
