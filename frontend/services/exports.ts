@@ -2,6 +2,7 @@ import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
+import {deleteIfPresent} from '@/services/deleteIfPresent';
 import {PAGE_MARGIN_PT} from '@/utils/documents/html';
 
 type Append = (bytes: Uint8Array<ArrayBuffer>) => void;
@@ -23,7 +24,7 @@ function exportFolder(): Directory {
 }
 
 function clear(): void {
-  if (exportFolder().exists) exportFolder().delete();
+  deleteIfPresent(exportFolder());
 }
 
 /** Each export replaces the last, which another app may read until then. */

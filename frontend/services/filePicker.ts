@@ -1,6 +1,7 @@
 import {File, FileMode, Paths} from 'expo-file-system';
 import {Platform} from 'react-native';
 
+import {deleteIfPresent} from '@/services/deleteIfPresent';
 import type {ByteSource} from '@/types/transfer';
 
 export type PickedFile = ByteSource & {close: () => void};
@@ -20,7 +21,7 @@ function openUntilClosed(copy: File): PickedFile {
     },
     close() {
       handle.close();
-      if (copy.exists) copy.delete();
+      deleteIfPresent(copy);
     },
   };
 }
@@ -39,7 +40,7 @@ export const phoneFilePicker: FilePicker = {
       else await picked.copy(copy, {overwrite: true});
       return openUntilClosed(copy);
     } catch (error) {
-      if (copy.exists) copy.delete();
+      deleteIfPresent(copy);
       throw error;
     }
   },

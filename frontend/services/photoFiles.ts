@@ -1,6 +1,8 @@
 import {randomUUID} from 'expo-crypto';
 import {Directory, File, Paths} from 'expo-file-system';
 
+import {deleteIfPresent} from '@/services/deleteIfPresent';
+
 export type PhotoFiles = {
   uri: (profileId: string, fileName: string) => string;
   /** Null when the file is gone. */
@@ -37,10 +39,6 @@ function storedFile(profileId: string, fileName: string): File {
 function newFile(profileId: string, fileName: string): File {
   folderOf(profileId).create({intermediates: true, idempotent: true});
   return storedFile(profileId, fileName);
-}
-
-function deleteIfPresent(item: File | Directory): void {
-  if (item.exists) item.delete();
 }
 
 export const phonePhotoFiles: PhotoFiles = {

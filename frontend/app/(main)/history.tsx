@@ -6,6 +6,7 @@ import EmptyState from '@/components/common/EmptyState';
 import PillButton from '@/components/common/PillButton';
 import Screen from '@/components/common/Screen';
 import ScrollBody from '@/components/common/ScrollBody';
+import ToBoardButton from '@/components/common/ToBoardButton';
 import EntriesPending from '@/components/history/EntriesPending';
 import HistoryBrowser from '@/components/history/HistoryBrowser';
 import {HISTORY_DAYS} from '@/constants/limits';
@@ -31,10 +32,7 @@ export default function HistoryScreen() {
               title={t('history.emptyTitle')}
               message={t('history.emptyMessage')}
             >
-              <PillButton
-                label={t('history.toBoard')}
-                onPress={() => router.dismissTo('/')}
-              />
+              <ToBoardButton />
             </EmptyState>
           )}
         </ScrollBody>

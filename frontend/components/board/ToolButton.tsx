@@ -1,8 +1,8 @@
 import type {Ref} from 'react';
-import {Pressable, Text, View} from 'react-native';
+import {Pressable, Text, type View} from 'react-native';
 
-import Icon, {type IconName} from '@/components/common/Icon';
-import PremiumMark from '@/components/common/PremiumMark';
+import FeatureIcon from '@/components/common/FeatureIcon';
+import type {IconName} from '@/components/common/Icon';
 
 type Props = {
   icon: IconName;
@@ -29,10 +29,7 @@ export default function ToolButton({
       onPress={onPress}
       className={`min-h-[52px] min-w-16 shrink items-center justify-center gap-0.5 px-1 active:opacity-50 ${disabled ? 'opacity-30' : ''}`}
     >
-      <View>
-        <Icon name={icon} size={24} />
-        {needsPremium && <PremiumMark />}
-      </View>
+      <FeatureIcon name={icon} size={24} needsPremium={needsPremium} />
       <Text
         maxFontSizeMultiplier={1.2}
         className="text-center text-caption text-ink"

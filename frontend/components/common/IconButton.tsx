@@ -1,8 +1,8 @@
 import type {Ref} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, type View} from 'react-native';
 
-import Icon, {type IconName} from '@/components/common/Icon';
-import PremiumMark from '@/components/common/PremiumMark';
+import FeatureIcon from '@/components/common/FeatureIcon';
+import type {IconName} from '@/components/common/Icon';
 import type {ColorName} from '@/constants/palette';
 
 type Props = {
@@ -33,10 +33,12 @@ export default function IconButton({
       onPress={onPress}
       className={`h-12 w-12 items-center justify-center active:opacity-50 ${disabled ? 'opacity-30' : ''}`}
     >
-      <View>
-        <Icon name={icon} size={24} color={color} />
-        {needsPremium && <PremiumMark />}
-      </View>
+      <FeatureIcon
+        name={icon}
+        size={24}
+        color={color}
+        needsPremium={needsPremium}
+      />
     </Pressable>
   );
 }

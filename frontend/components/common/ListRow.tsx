@@ -1,7 +1,7 @@
-import {Pressable, Text, View} from 'react-native';
+import {Pressable, Text} from 'react-native';
 
+import FeatureIcon from '@/components/common/FeatureIcon';
 import Icon, {type IconName} from '@/components/common/Icon';
-import PremiumMark from '@/components/common/PremiumMark';
 import RowText from '@/components/common/RowText';
 import {useHasLargeText} from '@/hooks/useHasLargeText';
 
@@ -34,10 +34,11 @@ export default function ListRow({
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3.5 border-b border-divider py-2.5 active:opacity-60"
     >
-      <View>
-        <Icon name={icon} color={isDestructive ? 'danger' : 'ink'} />
-        {needsPremium && <PremiumMark />}
-      </View>
+      <FeatureIcon
+        name={icon}
+        color={isDestructive ? 'danger' : 'ink'}
+        needsPremium={needsPremium}
+      />
       <RowText
         label={label}
         hint={isValueBelow ? value : hint}

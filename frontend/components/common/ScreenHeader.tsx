@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text, useWindowDimensions, View} from 'react-native';
 
+import BarTitle from '@/components/common/BarTitle';
 import IconButton from '@/components/common/IconButton';
 
 type Props = {title: string; exit: 'back' | 'close'; action?: ReactNode};
@@ -22,15 +23,7 @@ export default function ScreenHeader({title, exit, action}: Props) {
           label={t(`common.${exit}`)}
           onPress={() => router.back()}
         />
-        {!isRoomy && (
-          <Text
-            role="heading"
-            maxFontSizeMultiplier={1.5}
-            className="flex-1 text-heading font-extrabold text-ink"
-          >
-            {title}
-          </Text>
-        )}
+        {!isRoomy && <BarTitle title={title} />}
         {action}
       </View>
       {isRoomy && (

@@ -3,9 +3,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {createContext, type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import BarTitle from '@/components/common/BarTitle';
 import IconButton from '@/components/common/IconButton';
 import Scrim from '@/components/common/Scrim';
 import {MAX_SHEET_WIDTH} from '@/constants/layout';
@@ -34,13 +35,7 @@ function Header() {
     <View className="pl-5 pr-1.5 pt-2">
       <View className="mr-3.5 h-1 w-9 self-center rounded-full bg-outline opacity-60" />
       <View className="flex-row items-center">
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={1.5}
-          className="flex-1 text-heading font-extrabold text-ink"
-        >
-          {title}
-        </Text>
+        <BarTitle title={title} />
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
     </View>

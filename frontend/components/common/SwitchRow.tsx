@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
-import Icon, {type IconName} from '@/components/common/Icon';
+import FeatureIcon from '@/components/common/FeatureIcon';
+import type {IconName} from '@/components/common/Icon';
 import OnOffSwitch from '@/components/common/OnOffSwitch';
-import PremiumMark from '@/components/common/PremiumMark';
 import RowText from '@/components/common/RowText';
 
 type Props = {
@@ -25,10 +25,7 @@ export default function SwitchRow({
 }: Props) {
   return (
     <View className="min-h-14 flex-row items-center gap-3.5 border-b border-divider py-2.5">
-      <View>
-        <Icon name={icon} />
-        {needsPremium && <PremiumMark />}
-      </View>
+      <FeatureIcon name={icon} needsPremium={needsPremium} />
       <RowText label={label} hint={hint} />
       <OnOffSwitch label={label} isOn={isOn} onChange={onChange} />
     </View>

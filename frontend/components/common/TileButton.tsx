@@ -1,7 +1,7 @@
-import {Pressable, Text, View} from 'react-native';
+import {Pressable, Text} from 'react-native';
 
-import Icon, {type IconName} from '@/components/common/Icon';
-import PremiumMark from '@/components/common/PremiumMark';
+import FeatureIcon from '@/components/common/FeatureIcon';
+import type {IconName} from '@/components/common/Icon';
 
 type Props = {
   icon: IconName;
@@ -23,10 +23,7 @@ export default function TileButton({
       onPress={onPress}
       className="min-h-[68px] flex-1 items-center justify-center gap-1 rounded-card border border-divider bg-tint py-2 active:opacity-60"
     >
-      <View>
-        <Icon name={icon} size={24} />
-        {needsPremium && <PremiumMark />}
-      </View>
+      <FeatureIcon name={icon} size={24} needsPremium={needsPremium} />
       <Text
         maxFontSizeMultiplier={1.1}
         className="max-w-full text-center text-caption font-semibold text-ink"

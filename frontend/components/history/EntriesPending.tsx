@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import EmptyState from '@/components/common/EmptyState';
-import PillButton from '@/components/common/PillButton';
+import FailedState from '@/components/common/FailedState';
 import Spinner from '@/components/common/Spinner';
 
 type Props = {hasFailed: boolean; onRetry: () => void};
@@ -12,12 +11,10 @@ export default function EntriesPending({hasFailed, onRetry}: Props) {
   if (!hasFailed) return <Spinner />;
 
   return (
-    <EmptyState
-      icon="alert-circle-outline"
+    <FailedState
       title={t('history.failedTitle')}
       message={t('common.dataIsSafe')}
-    >
-      <PillButton label={t('common.retry')} onPress={onRetry} />
-    </EmptyState>
+      onRetry={onRetry}
+    />
   );
 }

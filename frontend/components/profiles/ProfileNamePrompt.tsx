@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import TextPrompt from '@/components/common/TextPrompt';
+import NamePrompt from '@/components/common/NamePrompt';
 import {useAttempt} from '@/hooks/useAttempt';
 import {useProfileStore} from '@/store/profileStore';
 import {MAX_PROFILE_NAME_LENGTH} from '@/types/bounds';
-import {isSameText} from '@/utils/text';
 
 type Props = {
   title: string;
@@ -22,29 +21,17 @@ export default function ProfileNamePrompt({
   const {t} = useTranslation();
   const attempt = useAttempt();
   const profiles = useProfileStore(state => state.profiles);
-
-  function problemWith(name: string) {
-    if (!name) return t('common.nameRequired');
-    const isTaken = profiles.some(
-      other => other.name !== initialName && isSameText(other.name, name),
-    );
-    return isTaken ? t('profiles.nameTaken') : undefined;
-  }
-
-  async function handleSave(name: string) {
-    if (await attempt(() => onSave(name))) onClose();
-  }
+  const others = profiles.filter(({name}) => name !== initialName);
 
   return (
-    <TextPrompt
+    <NamePrompt
       title={title}
-      label={t('common.name')}
-      initialText={initialName}
+      initialName={initialName}
       maxLength={MAX_PROFILE_NAME_LENGTH}
       autoCapitalize="words"
-      validate={problemWith}
-      onSubmit={handleSave}
-      onCancel={onClose}
+      taken={{by: others, message: t('profiles.nameTaken')}}
+      onSave={name => attempt(() => onSave(name))}
+      onClose={onClose}
     />
   );
 }

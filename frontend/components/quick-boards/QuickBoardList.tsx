@@ -1,9 +1,8 @@
-import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 
 import EmptyState from '@/components/common/EmptyState';
-import PillButton from '@/components/common/PillButton';
+import ToBoardButton from '@/components/common/ToBoardButton';
 import QuickBoardCard from '@/components/quick-boards/QuickBoardCard';
 import {useRoutineLoad} from '@/hooks/useRoutineLoad';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
@@ -37,10 +36,7 @@ export default function QuickBoardList({onOptions}: Props) {
             title={t('quickBoards.emptyTitle')}
             message={t('quickBoards.emptyMessage')}
           >
-            <PillButton
-              label={t('quickBoards.toBoard')}
-              onPress={() => router.dismissTo('/')}
-            />
+            <ToBoardButton />
           </EmptyState>
         }
       />

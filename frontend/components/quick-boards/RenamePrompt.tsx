@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import QuickBoardNamePrompt from '@/components/quick-boards/QuickBoardNamePrompt';
+import NamePrompt from '@/components/common/NamePrompt';
 import {useAttempt} from '@/hooks/useAttempt';
 import {useBoardStore} from '@/store/boardStore';
 import {useQuickBoardStore} from '@/store/quickBoardStore';
+import {MAX_BOARD_NAME_LENGTH} from '@/types/bounds';
 import type {QuickBoard} from '@/types/routine';
 import {renameRoutine} from '@/utils/snapshot';
 
@@ -24,10 +25,11 @@ export default function RenamePrompt({quickBoard, onClose}: Props) {
   }
 
   return (
-    <QuickBoardNamePrompt
+    <NamePrompt
       title={t('common.rename')}
       initialName={quickBoard.name}
-      takenNames={others.map(({name}) => name)}
+      maxLength={MAX_BOARD_NAME_LENGTH}
+      taken={{by: others, message: t('quickBoards.nameTaken')}}
       onSave={name => attempt(() => renameEverywhere(name))}
       onClose={onClose}
     />

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import QuickBoardNamePrompt from '@/components/quick-boards/QuickBoardNamePrompt';
+import NamePrompt from '@/components/common/NamePrompt';
 import {useSaveQuickBoard} from '@/hooks/useSaveQuickBoard';
 import {useBoardStore} from '@/store/boardStore';
+import {MAX_BOARD_NAME_LENGTH} from '@/types/bounds';
 import {suggestBoardName} from '@/utils/snapshot';
 
 type Props = {onClose: () => void};
@@ -13,9 +14,10 @@ export default function SaveQuickBoardPrompt({onClose}: Props) {
   const suggestedName = useBoardStore(state => suggestBoardName(state.board));
 
   return (
-    <QuickBoardNamePrompt
+    <NamePrompt
       title={t('board.saveQuickBoard')}
       initialName={suggestedName}
+      maxLength={MAX_BOARD_NAME_LENGTH}
       onSave={saveQuickBoard}
       onClose={onClose}
     />

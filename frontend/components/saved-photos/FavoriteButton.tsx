@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import Icon from '@/components/common/Icon';
-import PremiumMark from '@/components/common/PremiumMark';
+import FeatureIcon from '@/components/common/FeatureIcon';
 import {toggleFavorite} from '@/hooks/actions/photos';
 import {useAttempt} from '@/hooks/useAttempt';
 import {usePremiumGate} from '@/hooks/usePremium';
@@ -24,14 +23,12 @@ export default function FavoriteButton({photo: {id, favorite}}: Props) {
       className="absolute right-0 top-0 h-12 w-12 items-end p-1.5 active:opacity-60"
     >
       <View className="h-8 w-8 items-center justify-center rounded-full bg-panel">
-        <View>
-          <Icon
-            name={favorite ? 'heart' : 'heart-outline'}
-            size={18}
-            color={favorite ? 'danger' : 'ink'}
-          />
-          <PremiumMark />
-        </View>
+        <FeatureIcon
+          name={favorite ? 'heart' : 'heart-outline'}
+          size={18}
+          color={favorite ? 'danger' : 'ink'}
+          needsPremium
+        />
       </View>
     </Pressable>
   );

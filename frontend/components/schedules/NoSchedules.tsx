@@ -1,8 +1,7 @@
-import {router} from 'expo-router';
 import {useTranslation} from 'react-i18next';
 
 import EmptyState from '@/components/common/EmptyState';
-import PillButton from '@/components/common/PillButton';
+import ToBoardButton from '@/components/common/ToBoardButton';
 import {useActiveProfile} from '@/hooks/useActiveProfile';
 
 type Props = {hasQuickBoard: boolean};
@@ -23,10 +22,7 @@ export default function NoSchedules({hasQuickBoard}: Props) {
       title={t('schedules.noBoardsTitle')}
       message={t('schedules.noBoardsMessage', {name})}
     >
-      <PillButton
-        label={t('schedules.goToBoard')}
-        onPress={() => router.dismissTo('/')}
-      />
+      <ToBoardButton />
     </EmptyState>
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import EmptyState from '@/components/common/EmptyState';
-import PillButton from '@/components/common/PillButton';
+import FailedState from '@/components/common/FailedState';
 import Spinner from '@/components/common/Spinner';
 import {loadSchedules} from '@/hooks/actions/schedules';
 import {useScheduleStore} from '@/store/scheduleStore';
@@ -12,12 +11,10 @@ export default function UnreadSchedules() {
   if (!hasReadFailed) return <Spinner />;
 
   return (
-    <EmptyState
-      icon="alert-circle-outline"
+    <FailedState
       title={t('schedules.unreadableTitle')}
       message={t('schedules.unreadableMessage')}
-    >
-      <PillButton label={t('common.retry')} onPress={loadSchedules} />
-    </EmptyState>
+      onRetry={loadSchedules}
+    />
   );
 }

@@ -5,7 +5,6 @@ const en = {
     emptyTitle: 'Nothing logged yet',
     emptyMessage:
       'After a routine, tap Log on the board. Hold it if more time was needed.',
-    toBoard: 'Go to the board',
     failedTitle: 'The entries couldn’t be read',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
@@ -50,7 +49,6 @@ const es: typeof en = {
     emptyTitle: 'Aún no hay registros',
     emptyMessage:
       'Al terminar una rutina, toca Registrar en el tablero. Mantenlo presionado si hizo falta más tiempo.',
-    toBoard: 'Ir al tablero',
     failedTitle: 'No se pudieron leer los registros',
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',

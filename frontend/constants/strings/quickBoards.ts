@@ -3,7 +3,6 @@ const en = {
     emptyTitle: 'No Quick Boards yet',
     emptyMessage:
       'Build a routine on the board, then tap the bookmark above it. It will wait here for next time.',
-    toBoard: 'Go to the board',
     load: 'Load {{name}}',
     steps: '{{number}} steps',
     options: 'Options for {{name}}',
@@ -29,7 +28,6 @@ const es: typeof en = {
     emptyTitle: 'Aún no hay tableros rápidos',
     emptyMessage:
       'Arma una rutina en el tablero y toca el marcador de arriba. Quedará aquí para la próxima vez.',
-    toBoard: 'Ir al tablero',
     load: 'Cargar {{name}}',
     steps: '{{number}} pasos',
     options: 'Opciones de {{name}}',

@@ -20,7 +20,6 @@ const en = {
     noBoardsTitle: 'Save a Quick Board first',
     noBoardsMessage:
       'A schedule loads a Quick Board, and {{name}} has none yet. Build a routine on the board, then tap the bookmark to save it.',
-    goToBoard: 'Go to the board',
     howItWorks:
       'A board loads at its time, or when you open Pasito in the next {{hours}} hours. Reminders may come late when your phone is saving battery.',
     unreadableTitle: 'Schedules couldn’t be read',
@@ -67,7 +66,6 @@ const es: typeof en = {
     noBoardsTitle: 'Primero guarda un tablero rápido',
     noBoardsMessage:
       'Un horario carga un tablero rápido, y {{name}} aún no tiene ninguno. Arma una rutina en el tablero y toca el marcador para guardarla.',
-    goToBoard: 'Ir al tablero',
     howItWorks:
       'El tablero se carga a su hora, o cuando abres Pasito en las {{hours}} horas siguientes. Los recordatorios pueden llegar tarde si el teléfono está ahorrando batería.',
     unreadableTitle: 'No se pudieron leer los horarios',

@@ -1,5 +1,3 @@
-import {create} from 'zustand';
-
 import {HISTORY_DAYS, MAX_LOGS_PER_DAY} from '@/constants/limits';
 import {dayOfLogKey, ownerOfKey, slots} from '@/services/storage/slots';
 import {
@@ -14,21 +12,15 @@ import {createQueue} from '@/utils/queue';
 import {Refusal} from '@/utils/refusal';
 
 type ChangedDay = {profileId: string; day: string; entries: LogEntry[]};
+type Watcher = (changed: ChangedDay) => void;
 
 const inTurn = createQueue();
-
-// Used only as an event emitter: nobody reads its state.
-const lastChange = create<ChangedDay>(() => ({
-  profileId: '',
-  day: '',
-  entries: [],
-}));
+const watchers = new Set<Watcher>();
 
 /** Tells of each change once it is stored. Returns the function that stops it. */
-export function watchHistory(
-  onChange: (changed: ChangedDay) => void,
-): () => void {
-  return lastChange.subscribe(onChange);
+export function watchHistory(watcher: Watcher): () => void {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
 }
 
 export async function readDay(
@@ -45,7 +37,7 @@ function changeDayOf(
   return inTurn(async () => {
     const entries = change(await readDay(profileId, filedOn));
     await writeValue(slots.logDay(profileId, filedOn), entries);
-    lastChange.setState({profileId, day: filedOn, entries});
+    watchers.forEach(watcher => watcher({profileId, day: filedOn, entries}));
   });
 }
 

@@ -1,31 +1,31 @@
 import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
 
 import TextPrompt from '@/components/common/TextPrompt';
-import {MAX_BOARD_NAME_LENGTH} from '@/types/bounds';
 import {isSameText} from '@/utils/text';
 
-type Props = {
+type Props = Pick<TextInputProps, 'maxLength' | 'autoCapitalize'> & {
   title: string;
-  initialName: string;
-  takenNames?: string[];
+  initialName?: string;
+  taken?: {by: {name: string}[]; message: string};
   /** Resolves to whether it was saved. */
   onSave: (name: string) => Promise<boolean>;
   onClose: () => void;
 };
 
-export default function QuickBoardNamePrompt({
-  title,
+export default function NamePrompt({
   initialName,
-  takenNames = [],
+  taken,
   onSave,
   onClose,
+  ...prompt
 }: Props) {
   const {t} = useTranslation();
 
   function problemWith(name: string) {
     if (name === '') return t('common.nameRequired');
-    if (takenNames.some(taken => isSameText(taken, name))) {
-      return t('quickBoards.nameTaken');
+    if (taken?.by.some(other => isSameText(other.name, name))) {
+      return taken.message;
     }
   }
 
@@ -35,13 +35,12 @@ export default function QuickBoardNamePrompt({
 
   return (
     <TextPrompt
-      title={title}
       label={t('common.name')}
       initialText={initialName}
-      maxLength={MAX_BOARD_NAME_LENGTH}
       validate={problemWith}
       onSubmit={handleSave}
       onCancel={onClose}
+      {...prompt}
     />
   );
 }
