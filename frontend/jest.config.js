@@ -12,7 +12,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-const RULE_TESTS = '<rootDir>/__tests__/(utils|constants)/';
+const RULE_TESTS = '<rootDir>/__tests__/(utils|constants|plugins)/';
 
 const common = {
   moduleNameMapper: {

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {AxiosError, CanceledError} from 'axios';
 
 import {backend} from '@/services/backend';
-import {launch, press, tap, type, wait} from '@/test/app';
+import {launch, press, tap, wait} from '@/test/app';
 import {panels} from '@/test/board';
 import {phone} from '@/test/fakes/phone';
 import {givenEmptyBoard, givenPremium} from '@/test/stored';
@@ -55,11 +55,11 @@ export async function openPhotoSearch() {
 }
 
 export async function pressEnter() {
-  fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
   await wait(1);
 }
 
 export async function searchFor(query) {
-  await type(SEARCH_FIELD, query);
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
   await pressEnter();
 }

@@ -161,3 +161,16 @@ it('explains the corner and Guided Access at the first lock', async () => {
 
   expect(alert().message).toMatch(/3 seconds[^]*Guided Access/);
 });
+
+it('withdraws an Undo that was on offer before the lock', async () => {
+  givenChild();
+  givenPremium();
+  await launch();
+  await pressLog();
+
+  await tap('Lock');
+  await holdCorner();
+
+  expect(isLocked()).toBe(false);
+  expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+});

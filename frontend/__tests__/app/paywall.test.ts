@@ -24,6 +24,10 @@ describe('on the free tier', () => {
     ['Schedules', () => openFromMenu('Schedules')],
     ['History', () => openFromMenu('History')],
     ['Profiles', () => openFromMenu('Profiles')],
+    [
+      'Favorites',
+      () => openFromMenu('Saved Photos').then(() => tap('Favorites', 'radio')),
+    ],
     ['Theme', () => openFromMenu('Settings').then(() => tap(/Theme/))],
   ])('%s opens the Paywall', async (_title, open) => {
     await open();

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {slots} from '@/services/storage/slots';
-import {alert, tap, wait} from '@/test/app';
+import {alert, restart, tap, wait} from '@/test/app';
 import {photoOn} from '@/test/board';
 import {CHILD_ID} from '@/test/builders';
 import {anImage, imageBytes} from '@/test/fakes/images';
@@ -37,6 +37,21 @@ it('sends nothing for a blank query', async () => {
   await searchFor('   ');
 
   expect(requests).toEqual([]);
+});
+
+it('names the provider', () => {
+  expect(screen.getByText(/Pixabay$/)).toBeOnTheScreen();
+});
+
+it('searches in Spanish on a Spanish phone', async () => {
+  phone.languageCodes = ['es'];
+  await restart();
+  await tap(/^Primero/);
+  await tap('Buscar');
+
+  await searchFor('baño & té');
+
+  expect(new URL(requests[0]).searchParams.get('lang')).toBe('es');
 });
 
 it('sends typed text as one tidy value', async () => {

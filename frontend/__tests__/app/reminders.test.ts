@@ -92,18 +92,26 @@ it('reminds for a child who joins the profile list with rules', async () => {
   expect(pendingWeeklyTimes()).toEqual(['3 7:30']);
 });
 
-it('cancels all on a lapse, and sets them again when premium returns', async () => {
-  givenRules([{days: [1]}]);
-  givenRules([{days: [2]}], {name: 'Ben'});
-  await launchAndSettle();
+describe('after a lapse', () => {
+  beforeEach(async () => {
+    givenRules([{days: [1]}]);
+    givenRules([{days: [2]}], {name: 'Ben'});
+    await launchAndSettle();
+    setOwnedProduct(null);
+    await leaveAppFor(MINUTE);
+  });
 
-  setOwnedProduct(null);
-  await leaveAppFor(MINUTE);
-  expect(pendingRequests()).toEqual([]);
+  it('has no notification pending', () => {
+    expect(pendingRequests()).toEqual([]);
+  });
 
-  setOwnedProduct('monthly');
-  await leaveAppFor(MINUTE);
-  expect(pendingWeeklyTimes()).toEqual(['2 7:30', '3 7:30']);
+  it('sets them again when premium returns', async () => {
+    setOwnedProduct('monthly');
+
+    await leaveAppFor(MINUTE);
+
+    expect(pendingWeeklyTimes()).toEqual(['2 7:30', '3 7:30']);
+  });
 });
 
 it('shows a reminder while the app is open', async () => {

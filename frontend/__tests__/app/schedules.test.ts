@@ -44,11 +44,16 @@ it('follows the phone’s clock style and first day of the week', async () => {
   expect(ruleNames()).toEqual(['Morning, Mon, Sun · 19:00, for Ana']);
 });
 
-it('leads a child without a Quick Board back to the board', async () => {
+it('offers no new rule to a child without a Quick Board', async () => {
   givenRules([], {quickBoards: []});
   await openSchedules();
 
   expect(screen.queryByRole('button', {name: 'Add schedule'})).toBeNull();
+});
+
+it('leads a child without a Quick Board back to the board', async () => {
+  givenRules([], {quickBoards: []});
+  await openSchedules();
 
   await tap('Go to the board');
 

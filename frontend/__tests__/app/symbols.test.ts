@@ -1,6 +1,14 @@
 import {screen, within} from '@testing-library/react-native';
 
-import {answerAlert, launch, press, restart, tap, type} from '@/test/app';
+import {
+  answerAlert,
+  launch,
+  openFromMenu,
+  press,
+  restart,
+  tap,
+  type,
+} from '@/test/app';
 import {
   addPhotos,
   label,
@@ -35,6 +43,15 @@ describe('a symbol', () => {
 
     expect(labels()).toEqual(['Shopping', 'Park']);
     expect(phone.taps).toBe(4);
+  });
+
+  it('is found by browsing its category', async () => {
+    await press(panels()[0]);
+
+    await tap('Bathroom', 'radio');
+    await tap('Potty');
+
+    expect(labels()[0]).toBe('Potty');
   });
 
   it('keeps a label that the adult typed', async () => {
@@ -129,4 +146,12 @@ it('rebuilds a labelled board from Recent in four taps', async () => {
     'a house',
   ]);
   expect(phone.taps).toBe(4);
+});
+
+it('credits OpenMoji and its license', async () => {
+  await openFromMenu('Settings');
+
+  await tap('Privacy and credits');
+
+  expect(screen.getByText(/OpenMoji.*CC BY-SA 4\.0/)).toBeOnTheScreen();
 });

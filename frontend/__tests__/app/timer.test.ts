@@ -15,13 +15,14 @@ import {
   label,
   panelAction,
   panelNames,
+  panels,
   pressLog,
   startTimer,
 } from '@/test/board';
 import {phone} from '@/test/fakes/phone';
 import {switchTo} from '@/test/profiles';
 import {givenChild, givenPremium, storedEntries} from '@/test/stored';
-import {MINUTE} from '@/test/time';
+import {MINUTE, SECOND} from '@/test/time';
 
 async function runTimer() {
   await startTimer(1);
@@ -160,4 +161,14 @@ it('offers a panel’s saved minutes after a restart', async () => {
   await panelAction(2, 'Timer');
 
   expect(button('Start 19 min')).toBeOnTheScreen();
+});
+
+it('renders only the time again on a tick', async () => {
+  await startTimer(1);
+  const {props} = panels()[0];
+
+  await wait(2 * SECOND);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:58');
+  expect(panels()[0].props).toBe(props);
 });
